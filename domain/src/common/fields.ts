@@ -1,0 +1,53 @@
+import { z } from 'zod';
+
+export const uuid = z.guid('Must be a UUID').toLowerCase();
+
+export const instant = z.iso
+  .datetime({ offset: true, error: 'Must be an ISO 8601 time with a zone' })
+  .refine((time) => time >= '1970' && time < '9999', 'Must lie between the years 1970 and 9998');
+
+export const latitude = z
+  .number('Latitude must be a number')
+  .min(-90, 'Latitude must lie between -90 and 90')
+  .max(90, 'Latitude must lie between -90 and 90');
+
+export const longitude = z
+  .number('Longitude must be a number')
+  .min(-180, 'Longitude must lie between -180 and 180')
+  .max(180, 'Longitude must lie between -180 and 180');
+
+// PostgreSQL can store neither NUL nor half of a surrogate pair.
+const UNSTORABLE = /[\0\p{Surrogate}]/u;
+
+/** Text that a person typed, which may be empty. Outer spaces are dropped. */
+export function freeText(maxLength: number): z.ZodString {
+  return z
+    .string('Required')
+    .trim()
+    .max(maxLength, `Use at most ${maxLength} characters`)
+    .refine((text) => !UNSTORABLE.test(text), 'Contains a character that cannot be stored');
+}
+
+export function requiredText(maxLength: number): z.ZodString {
+  return freeText(maxLength).min(1, 'Required');
+}
+
+export const email = freeText(254).toLowerCase().regex(z.regexes.email, 'Enter a valid e-mail');
+
+export const idParams = z.object({ id: uuid });
+
+export const MAX_PAGE_SIZE = 200;
+
+export const pageQuery = z.object({
+  cursor: freeText(200).optional(),
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(50),
+});
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function pageOf<Item>(item: z.ZodType<Item>): z.ZodType<Page<Item>> {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+}

@@ -1,0 +1,23 @@
+export interface Point {
+  lat: number;
+  lng: number;
+}
+
+export const EARTH_RADIUS_M = 6_371_008.8;
+
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
+/** The great-circle distance, by the haversine formula. */
+export function distanceM(a: Point, b: Point): number {
+  const sinLat = Math.sin(((b.lat - a.lat) * RADIANS_PER_DEGREE) / 2);
+  const sinLng = Math.sin(((b.lng - a.lng) * RADIANS_PER_DEGREE) / 2);
+  const cosines = Math.cos(a.lat * RADIANS_PER_DEGREE) * Math.cos(b.lat * RADIANS_PER_DEGREE);
+  return (
+    2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(sinLat ** 2 + cosines * sinLng ** 2)))
+  );
+}
+
+/** 0,0 lies in the ocean, and is what software reports when it has no position. */
+export function isNullIsland({ lat, lng }: Point): boolean {
+  return lat === 0 && lng === 0;
+}

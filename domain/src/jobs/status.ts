@@ -1,0 +1,12 @@
+import { JOB_STATUSES, type JobStatus } from './schemas';
+
+export const OPEN_JOB_STATUSES = ['assigned', 'en_route', 'on_site'] as const;
+
+export function isJobOpen(status: JobStatus): boolean {
+  return OPEN_JOB_STATUSES.some((open) => open === status);
+}
+
+/** An open job moves forward only, and may skip steps. */
+export function canMoveJob(from: JobStatus, to: JobStatus): boolean {
+  return isJobOpen(from) && JOB_STATUSES.indexOf(to) > JOB_STATUSES.indexOf(from);
+}

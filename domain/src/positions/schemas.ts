@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { instant, uuid } from '../common/fields';
+import { SECOND } from '../common/time';
+import { healthSchema, positionSchema } from '../pings/schemas';
+import { shiftSchema } from '../shifts/schemas';
+
+export const technicianSchema = z.object({
+  staffId: uuid,
+  displayName: z.string(),
+  /** The open shift. */
+  shift: shiftSchema.nullable(),
+  /** The newest trusted fix. It is from an earlier shift until the open one has a fix. */
+  position: positionSchema.nullable(),
+  /** When the technician came to rest at `position`; null while on the move. */
+  stillSince: instant.nullable(),
+  /** The open shift's last report, and when the server received it. */
+  health: healthSchema.extend({ at: instant }).nullable(),
+  /** Rises with every change, so that an old row can be told from a newer one. */
+  revision: z.number(),
+});
+export type Technician = z.infer<typeof technicianSchema>;
+
+export const positionsSchema = z.object({
+  serverTime: instant,
+  technicians: z.array(technicianSchema),
+});
+export type Positions = z.infer<typeof positionsSchema>;
+
+export const HEARTBEAT_INTERVAL_MS = 10 * SECOND;
+
+/** The data of each server-sent event. `GET /jobs/stream` sends the last two only. */
+export interface StreamEvents {
+  /** First, and again whenever someone becomes or stops being a technician. */
+  snapshot: Positions;
+  technician: Technician;
+  /** A job changed, so lists of jobs are out of date. */
+  job: { id: string };
+  heartbeat: { serverTime: string };
+}

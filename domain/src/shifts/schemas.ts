@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { instant, pageQuery, uuid } from '../common/fields';
+
+const PHONE_END_REASONS = ['toggle', 'sign_out', 'permission_lost', 'time_limit'] as const;
+export type PhoneEndReason = (typeof PHONE_END_REASONS)[number];
+
+export const END_REASONS = [...PHONE_END_REASONS, 'removed', 'role_changed', 'superseded'] as const;
+export type EndReason = (typeof END_REASONS)[number];
+
+export const shiftSchema = z.object({
+  id: uuid,
+  staffId: uuid,
+  startedAt: instant,
+  endedAt: instant.nullable(),
+  endReason: z.enum(END_REASONS).nullable(),
+});
+export type Shift = z.infer<typeof shiftSchema>;
+
+export const startShiftSchema = z.object({ id: uuid, startedAt: instant, sentAt: instant });
+export type StartShiftRequest = z.infer<typeof startShiftSchema>;
+
+export const endShiftSchema = z.object({
+  endedAt: instant,
+  sentAt: instant,
+  reason: z.enum(PHONE_END_REASONS).default('toggle'),
+});
+export type EndShiftRequest = z.infer<typeof endShiftSchema>;
+
+export const shiftQuerySchema = pageQuery.extend({ staffId: uuid.optional() });
+export type ShiftQuery = z.infer<typeof shiftQuerySchema>;

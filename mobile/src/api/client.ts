@@ -1,0 +1,36 @@
+import { getAdapter, isAxiosError, type AxiosAdapter } from 'axios';
+import { currentStaffId } from '../store/sessionStore';
+import { getAccessToken, renewAccessToken } from './accessToken';
+import { createTransport } from './transport';
+
+declare module 'axios' {
+  interface AxiosRequestConfig {
+    /**
+     * Whose request this is: by default, whoever is signed in when it is made. Queues name the
+     * owner of what they send. Null sends no token.
+     */
+    asStaffId?: string | null;
+  }
+}
+
+/** The app's one way to its server. Every failure is an ApiError. */
+export const apiClient = createTransport();
+
+const send = getAdapter(apiClient.defaults.adapter);
+
+const sendWithToken: AxiosAdapter = async (config) => {
+  const { asStaffId = currentStaffId() } = config;
+  if (asStaffId === null) return send(config);
+
+  const token = await getAccessToken(asStaffId);
+  config.headers.setAuthorization(`Bearer ${token}`);
+  try {
+    return await send(config);
+  } catch (error) {
+    if (!isAxiosError(error) || error.response?.status !== 401) throw error;
+    config.headers.setAuthorization(`Bearer ${await renewAccessToken(token, asStaffId)}`);
+    return send(config);
+  }
+};
+
+apiClient.defaults.adapter = sendWithToken;

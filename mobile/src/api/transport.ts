@@ -1,0 +1,20 @@
+import { SECOND } from '@service-tracking/domain/common/time';
+import { create, type AxiosInstance } from 'axios';
+import { toApiError, unreachableError } from './apiError';
+import { serverUrl } from './serverUrl';
+
+export const REQUEST_TIMEOUT_MS = 20 * SECOND;
+
+/** Talks to our server as nobody. It yields only JSON replies, and fails only with ApiError. */
+export function createTransport(): AxiosInstance {
+  const transport = create({ baseURL: serverUrl, timeout: REQUEST_TIMEOUT_MS });
+  transport.interceptors.response.use(
+    (response) => {
+      // A Wi-Fi portal answers every request with 200 and its own page.
+      if (!String(response.headers['content-type']).includes('json')) throw unreachableError();
+      return response;
+    },
+    (error: unknown) => Promise.reject(toApiError(error)),
+  );
+  return transport;
+}

@@ -1,0 +1,105 @@
+import {
+  identitySchema,
+  type Identity,
+  type Session,
+} from '@service-tracking/domain/accounts/schemas';
+import { Mutex } from 'async-mutex';
+import { z } from 'zod';
+import { create } from 'zustand';
+import { secretStore } from './secretStore';
+import { storedValue } from './storage';
+
+/** `signed_out` is the user's own doing; the other two need explaining on the Sign in screen. */
+export type SessionEndReason = 'signed_out' | 'expired' | 'removed';
+
+export interface SessionState {
+  status: 'restoring' | 'signedIn' | 'signedOut';
+  /** Null unless signed in. */
+  identity: Identity | null;
+  /** Why the last session ended, until the next begins. */
+  endReason: SessionEndReason | null;
+  /** Lives in memory only. Requests get it from `api/accessToken`, which renews it. */
+  accessToken: string | null;
+}
+
+export const useSessionStore = create<SessionState>(() => ({
+  status: 'restoring',
+  identity: null,
+  endReason: null,
+  accessToken: null,
+}));
+
+// The identity lies outside the keychain, so that the app knows its user while that is locked.
+const storedIdentity = storedValue('session.identity', identitySchema);
+const storedCredential = storedValue(
+  'session.credential',
+  z.object({ staffId: z.string(), refreshToken: z.string() }),
+  secretStore,
+);
+const changes = new Mutex();
+
+export function currentStaffId(): string | null {
+  return useSessionStore.getState().identity?.staff.id ?? null;
+}
+
+/** Loads the last session, once. It needs no screen, network or keychain. */
+export function restoreSession(): Promise<void> {
+  return changes.runExclusive(async () => {
+    if (useSessionStore.getState().status !== 'restoring') return;
+    const identity = await storedIdentity.read();
+    useSessionStore.setState({ status: identity ? 'signedIn' : 'signedOut', identity });
+  });
+}
+
+/** Signs in with the server's reply to sign-in, create-shop or join. */
+export function beginSession({ accessToken, refreshToken, ...identity }: Session): Promise<void> {
+  return changes.runExclusive(async () => {
+    await storedCredential.write({ staffId: identity.staff.id, refreshToken });
+    await storedIdentity.write(identity);
+    useSessionStore.setState({ status: 'signedIn', identity, endReason: null, accessToken });
+  });
+}
+
+/** Takes a newer role, name or shop. News about anyone but the signed-in user is ignored. */
+export function updateIdentity(identity: Identity): Promise<void> {
+  return changes.runExclusive(async () => {
+    const known = useSessionStore.getState().identity;
+    if (known?.staff.id !== identity.staff.id) return;
+    if (JSON.stringify(known) === JSON.stringify(identity)) return;
+    await storedIdentity.write(identity);
+    useSessionStore.setState({ identity });
+  });
+}
+
+/** Null when the keychain holds none for this user. Rejects when it cannot be read. */
+export async function readRefreshToken(staffId: string): Promise<string | null> {
+  const credential = await storedCredential.read();
+  return credential?.staffId === staffId ? credential.refreshToken : null;
+}
+
+/** Takes the server's reply to a refresh. */
+export async function renewSession(session: Session): Promise<void> {
+  const { accessToken, refreshToken, ...identity } = session;
+  const staffId = identity.staff.id;
+  await changes.runExclusive(async () => {
+    if (currentStaffId() !== staffId) return;
+    // A failed write loses nothing: the stored token works until its successor has been used.
+    await storedCredential.write({ staffId, refreshToken }).catch(() => {});
+    useSessionStore.setState({ accessToken });
+  });
+  await updateIdentity(identity);
+}
+
+/** Forgets this user's session. Screens call `location/signOut`, which ends the shift first. */
+export function endSession(staffId: string, endReason: SessionEndReason): Promise<void> {
+  return changes.runExclusive(async () => {
+    if (currentStaffId() !== staffId) return;
+    // Another browser tab may have signed someone else in meanwhile.
+    if ((await storedIdentity.read())?.staff.id === staffId) {
+      await storedIdentity.remove();
+      // Without the identity the credential is never read, so a locked keychain may keep it.
+      await storedCredential.remove().catch(() => {});
+    }
+    useSessionStore.setState({ status: 'signedOut', identity: null, endReason, accessToken: null });
+  });
+}

@@ -1,0 +1,31 @@
+import { SECOND } from '../common/time';
+import { distanceM } from '../geo/distance';
+import type { Fix } from './fix';
+
+/** Satellites and Wi-Fi do better than this, so a wider circle comes from cell towers. */
+export const COARSE_ACCURACY_M = 100;
+
+/** 250 km/h: faster than any van. */
+export const MAX_SPEED_M_PER_S = 70;
+
+/** How far the fixes of a phone at rest wander, in and around one building. */
+export const DRIFT_M = 100;
+
+export function isCoarse({ accuracyM }: Pick<Fix, 'accuracyM'>): boolean {
+  return accuracyM !== null && accuracyM > COARSE_ACCURACY_M;
+}
+
+/** How far apart two fixes can lie although the phone has not moved. */
+export function uncertaintyM(a: Fix, b: Fix): number {
+  return Math.max(DRIFT_M, (a.accuracyM ?? 0) + (b.accuracyM ?? 0));
+}
+
+export function couldBeSamePlace(a: Fix, b: Fix): boolean {
+  return distanceM(a, b) < uncertaintyM(a, b);
+}
+
+/** Whether one phone can have been at both fixes. If not, one of the two is wild. */
+export function isReachable(a: Fix, b: Fix): boolean {
+  const seconds = Math.abs(b.at - a.at) / SECOND;
+  return distanceM(a, b) <= MAX_SPEED_M_PER_S * seconds + uncertaintyM(a, b);
+}

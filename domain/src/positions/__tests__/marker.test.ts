@@ -1,0 +1,139 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { MINUTE } from '../../common/time';
+import { fixAt, START } from '../../pings/__tests__/fixAt';
+import type { Fix } from '../../pings/fix';
+import { isCoarse } from '../../pings/grading';
+import { advanceMarker, type MarkerState } from '../marker';
+
+const FAR = 400_000;
+
+/** Each upload passes through JSON, as it does in the database. */
+function upload(...batches: Fix[][]) {
+  return batches.reduce<MarkerState | null>(
+    (state, batch) => JSON.parse(JSON.stringify(advanceMarker(state, batch))),
+    null,
+  );
+}
+const oneByOne = (...fixes: Fix[]) => upload(...fixes.map((fix) => [fix]));
+
+describe('the marker', () => {
+  it('is absent until a fix comes, and unchanged by an empty upload', () => {
+    expect(upload([])).toBeNull();
+    expect(upload([fixAt(0)], [])).toEqual(upload([fixAt(0)]));
+  });
+
+  it.each([3000, FAR])('a ping from 08:59 arrives, then one from 08:45, %i m away', (metres) => {
+    expect(oneByOne(fixAt(59), fixAt(45, metres))?.fix).toEqual(fixAt(59));
+  });
+
+  it('one fix 400 km away among good ones', () => {
+    expect(oneByOne(fixAt(0), fixAt(2, FAR))?.fix).toEqual(fixAt(0));
+    expect(oneByOne(fixAt(0), fixAt(2), fixAt(4, FAR))?.fix).toEqual(fixAt(2));
+    expect(oneByOne(fixAt(0), fixAt(2, FAR), fixAt(4), fixAt(6, FAR))?.fix).toEqual(fixAt(4));
+  });
+
+  it('the first fix is 400 km wrong, then true ones agree', () => {
+    expect(oneByOne(fixAt(0, FAR), fixAt(2), fixAt(4, 50))?.fix).toEqual(fixAt(4, 50));
+  });
+
+  it('leaves a wild fix that arrived first once older ones contradict it', () => {
+    expect(oneByOne(fixAt(6, FAR), fixAt(4), fixAt(2))?.fix).toEqual(fixAt(4));
+  });
+
+  it('does not believe a wild fix for being sent twice', () => {
+    expect(oneByOne(fixAt(0), fixAt(2), fixAt(4, FAR), fixAt(4, FAR))?.fix).toEqual(fixAt(2));
+  });
+
+  it('a 10 m fix, then a 2,500 m fix whose circle covers it', () => {
+    const [precise, coarse] = [fixAt(0), fixAt(2, 1800, 2500)];
+    expect(oneByOne(precise, coarse)?.fix).toEqual(precise);
+    expect(oneByOne(coarse, precise)?.fix).toEqual(precise);
+  });
+
+  it('follows a coarse fix whose circle shows that the phone has left', () => {
+    expect(oneByOne(fixAt(0), fixAt(4, 4000, 900))?.fix).toEqual(fixAt(4, 4000, 900));
+  });
+
+  it('with only coarse fixes, it shows as approximate', () => {
+    const state = oneByOne(fixAt(0, 0, 2500), fixAt(2, 300, 2500), fixAt(4, 0, 2500));
+    expect(state).toMatchObject({ fix: fixAt(4, 0, 2500), stillSince: null });
+    expect(isCoarse(state!.fix)).toBe(true);
+  });
+
+  it('stays fresh while a live phone gives only coarse fixes', () => {
+    let state = upload([fixAt(0)]);
+    for (let minute = 2; minute <= 60; minute += 2) {
+      const fix = fixAt(minute, 700, 2500);
+      state = advanceMarker(state, [fix]);
+      expect(fix.at - state!.fix.at).toBeLessThan(8 * MINUTE);
+    }
+  });
+
+  it('keeps nothing of a ping but its fix', () => {
+    const ping = { ...fixAt(0), id: 'a' };
+    expect(upload([ping])?.fix).toEqual(fixAt(0));
+  });
+});
+
+describe('stillSince', () => {
+  it('is the time of arrival, through drift, a tower hop and a wild fix', () => {
+    const rest = [fixAt(2, 900), fixAt(4, 940), fixAt(6, 0, 1500), fixAt(8, FAR), fixAt(10, 870)];
+    expect(oneByOne(fixAt(0), ...rest)?.stillSince).toBe(START + 2 * MINUTE);
+  });
+
+  it('is null at a red light, and after driving off', () => {
+    expect(oneByOne(fixAt(0), fixAt(1, 500), fixAt(2.5, 505))?.stillSince).toBeNull();
+    expect(oneByOne(fixAt(0), fixAt(2), fixAt(4), fixAt(5, 150))?.stillSince).toBeNull();
+  });
+
+  it('reaches back when the earlier part of a rest arrives late', () => {
+    expect(upload([fixAt(20), fixAt(22)], [fixAt(0), fixAt(10)])?.stillSince).toBe(START);
+  });
+});
+
+describe('for any drive', () => {
+  const seeded = { seed: 20260302, numRuns: 300 };
+  const drives = fc
+    .array(fc.integer({ min: -3000, max: 3000 }), { minLength: 3, maxLength: 30 })
+    .map((legs) => {
+      let northM = 0;
+      return legs.map((leg, index) => fixAt(index * 2, (northM += leg)));
+    });
+  const inAnyOrder = (fixes: Fix[]) => fc.shuffledSubarray(fixes, { minLength: fixes.length });
+
+  it('ends on the newest true fix, whatever the order and with one wild fix among them', () => {
+    const uploads = fc
+      .tuple(drives, fc.nat())
+      .chain(([drive, place]) =>
+        fc.tuple(
+          fc.constant(drive.at(-1)),
+          inAnyOrder([...drive, fixAt((place % (drive.length + 1)) * 2 - 1, FAR * 10)]),
+        ),
+      );
+    fc.assert(
+      fc.property(uploads, ([newest, fixes]) => {
+        expect(upload(fixes)?.fix).toEqual(newest);
+        expect(oneByOne(...fixes)?.fix).toEqual(newest);
+      }),
+      seeded,
+    );
+  });
+
+  it('is right by the second true fix after any rubbish, and stays small', () => {
+    const rubbish = fc.record({
+      lat: fc.double({ min: -90, max: 90, noNaN: true }),
+      lng: fc.double({ min: -180, max: 180, noNaN: true }),
+      accuracyM: fc.option(fc.nat(50_000)),
+      at: fc.integer({ min: START - 60 * MINUTE, max: START - 1 }),
+    });
+    fc.assert(
+      fc.property(fc.array(rubbish), drives, (wrong, drive) => {
+        const state = oneByOne(...wrong, ...drive.slice(0, 2));
+        expect(state?.fix).toEqual(drive[1]);
+        expect(JSON.stringify(state).length).toBeLessThan(500);
+      }),
+      seeded,
+    );
+  });
+});

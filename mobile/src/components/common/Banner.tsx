@@ -1,0 +1,76 @@
+import { mdiAlertCircleOutline, mdiInformationOutline } from '@mdi/js';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { layout, radius, spacing, useTheme, type AccentName } from '../../theme';
+import { Icon, type IconPath } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  message: string;
+  title?: string;
+  /** A red banner is announced at once, and the others politely. */
+  accent?: AccentName;
+  icon?: IconPath;
+  action?: { label: string; onPress: () => void };
+  /** A slim strip from edge to edge, for the top of the app. */
+  strip?: boolean;
+  testID?: string;
+}
+
+export function Banner(props: Props): ReactElement {
+  const { message, title, accent = 'blue', icon, action, strip, testID } = props;
+  const { tint, text } = useTheme().accents[accent];
+  const urgent = accent === 'red';
+  return (
+    <View
+      role={urgent ? 'alert' : 'status'}
+      aria-live={urgent ? 'assertive' : 'polite'}
+      testID={testID}
+      style={[styles.banner, strip && styles.strip, { backgroundColor: tint }]}
+    >
+      <Icon
+        icon={icon ?? (urgent ? mdiAlertCircleOutline : mdiInformationOutline)}
+        size={strip ? 16 : 20}
+        color={text}
+      />
+      <View style={strip ? styles.stripTexts : styles.texts}>
+        {!!title && (
+          <Text variant="strong" tone={accent}>
+            {title}
+          </Text>
+        )}
+        <Text variant={title ? 'caption' : 'label'} tone={accent}>
+          {message}
+        </Text>
+      </View>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <Text variant="label" tone={accent} style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 14,
+    borderRadius: radius.field,
+  },
+  strip: { justifyContent: 'center', gap: spacing.sm, borderRadius: 0 },
+  texts: { flex: 1, paddingVertical: spacing.md },
+  stripTexts: { flexShrink: 1, paddingVertical: spacing.sm },
+  action: {
+    minHeight: layout.touchTarget,
+    minWidth: layout.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  actionLabel: { fontWeight: '800', textDecorationLine: 'underline' },
+});

@@ -1,0 +1,82 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { radius, spacing, themedStyles, type AccentName } from '../../theme';
+import { Button } from './Button';
+import type { IconPath } from './Icon';
+import { IconTile } from './IconTile';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+interface Props {
+  visible: boolean;
+  icon: IconPath;
+  accent?: AccentName;
+  title: string;
+  message?: string;
+  /** Without it the dialog only informs, and has one button. */
+  confirm?: { label: string; onPress: () => void; danger?: boolean; busy?: boolean };
+  closeLabel?: string;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+export function Dialog(props: Props): ReactElement {
+  const { visible, icon, accent, title, message, confirm, closeLabel, onClose, children } = props;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Overlay visible={visible} label={title} align="center" onClose={onClose}>
+      <View style={styles.dialog}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <View style={styles.heading}>
+            <IconTile icon={icon} accent={accent ?? (confirm?.danger ? 'red' : 'blue')} size={56} />
+            <Text role="heading" variant="heading" centered>
+              {title}
+            </Text>
+          </View>
+          {!!message && (
+            <Text tone="muted" centered>
+              {message}
+            </Text>
+          )}
+          {children}
+          <View style={styles.buttons}>
+            <Button
+              variant="secondary"
+              label={closeLabel ?? t(confirm ? 'cancel' : 'close')}
+              onPress={onClose}
+              style={styles.button}
+            />
+            {confirm && (
+              <Button
+                variant={confirm.danger ? 'danger' : 'main'}
+                label={confirm.label}
+                busy={confirm.busy}
+                onPress={confirm.onPress}
+                style={styles.button}
+              />
+            )}
+          </View>
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  dialog: {
+    width: '90%',
+    maxWidth: 400,
+    flexShrink: 1,
+    marginBottom: spacing.xxl,
+    borderRadius: radius.dialog,
+    borderWidth: 1,
+    borderColor: colors.panelBorder,
+    backgroundColor: colors.raised,
+  },
+  content: { padding: 20, paddingTop: spacing.xl, gap: spacing.sm },
+  heading: { alignItems: 'center', gap: 14 },
+  buttons: { flexDirection: 'row', gap: 10, marginTop: spacing.md },
+  button: { flex: 1, paddingHorizontal: spacing.sm },
+}));

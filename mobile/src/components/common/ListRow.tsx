@@ -1,0 +1,75 @@
+import { mdiChevronRight } from '@mdi/js';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { radius, spacing, themedStyles, type AccentName } from '../../theme';
+import { Icon, type IconPath } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  icon?: IconPath;
+  accent?: AccentName;
+  /** Stands in place of the icon: an avatar, say. */
+  leading?: ReactNode;
+  /** A value or pill. A row that can be pressed has a chevron without one. */
+  trailing?: ReactNode;
+  /** Further lines under the subtitle. */
+  children?: ReactNode;
+  /** Without a panel of its own, for use in a `Section`. */
+  plain?: boolean;
+  selected?: boolean;
+  onPress?: () => void;
+  /** What a screen reader says, where the row's own text would not do. */
+  label?: string;
+  testID?: string;
+}
+
+export function ListRow(props: Props): ReactElement {
+  const { title, subtitle, icon, accent, leading, trailing, plain, selected, onPress } = props;
+  const styles = useStyles();
+  const style = [styles.row, !plain && styles.card, selected && styles.selected];
+  const content = (
+    <>
+      {icon ? <IconTile icon={icon} accent={accent} size={plain ? 34 : 42} /> : leading}
+      <View style={styles.texts}>
+        <Text variant="strong" numberOfLines={2}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="caption" tone="muted" numberOfLines={3}>
+            {subtitle}
+          </Text>
+        )}
+        {props.children}
+      </View>
+      {trailing ?? (onPress && <Icon icon={mdiChevronRight} />)}
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={onPress} aria-label={props.label} testID={props.testID} style={style}>
+      {content}
+    </Touchable>
+  ) : (
+    <View testID={props.testID} style={style}>
+      {content}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, accents }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 60,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+    borderRadius: radius.row,
+  },
+  card: { borderWidth: 1, borderColor: colors.panelBorder, backgroundColor: colors.panel },
+  selected: { borderColor: accents.blue.solid },
+  texts: { flex: 1, gap: 1 },
+}));

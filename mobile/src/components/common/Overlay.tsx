@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing, themedStyles } from '../../theme';
+import { ToastHost } from './Toast';
+
+interface Props {
+  visible: boolean;
+  label: string;
+  align: 'center' | 'flex-end';
+  /** Called for a press outside, Escape, and Android's back button. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** The dimmed modal layer under `Dialog` and `Sheet`. */
+export function Overlay({ visible, label, align, onClose, children }: Props): ReactElement {
+  const styles = useStyles();
+  const paddingTop = useSafeAreaInsets().top + spacing.xl;
+  return (
+    <Modal
+      visible={visible}
+      aria-label={label}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { justifyContent: align, paddingTop }]}
+      >
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        {children}
+        <ToastHost />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  scrim: { flex: 1, alignItems: 'center', backgroundColor: colors.scrim },
+}));

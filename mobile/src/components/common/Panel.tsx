@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { radius, spacing, themedStyles, useTheme } from '../../theme';
+import { GradientFill } from './GradientFill';
+
+interface Props extends ViewProps {
+  /** No padding or gaps, for rows that run from edge to edge. */
+  flush?: boolean;
+  /** Opaque and shadowed, to lie over a map. */
+  floating?: boolean;
+}
+
+export function Panel({ flush, floating, style, children, ...rest }: Props): ReactElement {
+  const styles = useStyles();
+  const { sheen } = useTheme().colors;
+  return (
+    <View
+      {...rest}
+      style={[styles.panel, !flush && styles.padded, floating && styles.floating, style]}
+    >
+      <GradientFill colors={sheen} radius={radius.panel - 1} />
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  panel: {
+    borderRadius: radius.panel,
+    borderWidth: 1,
+    borderColor: colors.panelBorder,
+    backgroundColor: colors.panel,
+  },
+  padded: { padding: spacing.lg, gap: spacing.md },
+  floating: { backgroundColor: colors.raised, boxShadow: `0 4px 16px ${colors.shadow}` },
+}));

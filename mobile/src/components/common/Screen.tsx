@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout, spacing, themedStyles } from '../../theme';
+import { Backdrop } from './Backdrop';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+interface Props extends Partial<ScreenHeaderProps> {
+  /** False for content that fills the screen unpadded and scrolls itself, such as a list or map. */
+  scroll?: boolean;
+  /** The width of the column. '100%' lifts the limit. */
+  maxWidth?: ViewStyle['maxWidth'];
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The backdrop, safe areas, header and readable column that every screen has. */
+export function Screen({
+  title,
+  scroll = true,
+  maxWidth = layout.columnWidth,
+  contentStyle,
+  children,
+  ...header
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { top, left, right, bottom } = useSafeAreaInsets();
+  const column = [styles.column, { maxWidth }];
+  return (
+    <View
+      role="main"
+      style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
+      <Backdrop />
+      {title !== undefined && (
+        <View style={column}>
+          <ScreenHeader title={title} {...header} />
+        </View>
+      )}
+      {scroll ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            column,
+            styles.scrolled,
+            { paddingBottom: bottom + spacing.xxl },
+            contentStyle,
+          ]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[column, styles.filled, contentStyle]}>{children}</View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  column: { width: '100%', alignSelf: 'center' },
+  scrolled: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  filled: { flex: 1 },
+}));

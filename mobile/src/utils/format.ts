@@ -1,0 +1,90 @@
+import { DAY, HOUR, MINUTE, SECOND } from '@service-tracking/domain/common/time';
+import { i18n } from '../i18n';
+
+/** Milliseconds since 1970, or ISO 8601 as the API spells it. */
+type Instant = number | string;
+
+export interface FormatSettings {
+  locale: string;
+  timeZone: string | undefined;
+  miles: boolean;
+}
+
+export interface Formatter {
+  /** "14:05" or "2:05 PM" */
+  time(at: Instant): string;
+  /** "Wed 6 Jan" */
+  date(at: Instant): string;
+  /** "Today", "Yesterday", "Tomorrow", or else the date */
+  day(at: Instant, now: number): string;
+  /** The time alone today, and otherwise "Yesterday, 14:05" */
+  dayAndTime(at: Instant, now: number): string;
+  /** "45 s", "12 min", "2 h 5 min", "3 days" */
+  duration(ms: number): string;
+  /** "just now", "40 s ago", "2 h 5 min ago" */
+  age(ms: number): string;
+  /** "350 m" and "12.4 km", or "300 ft" and "7.7 mi" */
+  distance(metres: number): string;
+}
+
+const METRES_PER_MILE = 1609.344;
+const METRES_PER_FOOT = 0.3048;
+const JUST_NOW = 5 * SECOND;
+
+function duration(ms: number): string {
+  if (ms >= DAY) return i18n.t('units.days', { count: Math.floor(ms / DAY) });
+  if (ms > 0 && ms < MINUTE) return i18n.t('units.seconds', { value: Math.floor(ms / SECOND) });
+  const hours = Math.floor(ms / HOUR);
+  const minutes = Math.max(0, Math.floor((ms % HOUR) / MINUTE));
+  if (hours < 1) return i18n.t('units.minutes', { value: minutes });
+  if (minutes === 0) return i18n.t('units.hours', { value: hours });
+  return i18n.t('units.hoursMinutes', { hours, minutes });
+}
+
+function age(ms: number): string {
+  return ms < JUST_NOW ? i18n.t('time.justNow') : i18n.t('time.ago', { span: duration(ms) });
+}
+
+/** Screens get theirs from `useFormat`, which knows the shop's zone and the device's locale. */
+export function createFormatter({ locale, timeZone, miles }: FormatSettings): Formatter {
+  const times = new Intl.DateTimeFormat(locale, { timeZone, timeStyle: 'short' });
+  const dates = new Intl.DateTimeFormat(locale, {
+    timeZone,
+    weekday: 'short',
+    day: 'numeric',
+    month: 'short',
+  });
+  const calendar = new Intl.DateTimeFormat('en-US', { timeZone });
+  const tenths = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
+
+  const time = (at: Instant): string => times.format(new Date(at));
+  const date = (at: Instant): string => dates.format(new Date(at));
+
+  // Counts calendar days, since a day on which the clocks change is not 24 hours long.
+  function dayNumber(at: Instant): number {
+    const [month = 1, dayOfMonth, year = 0] = calendar.format(new Date(at)).split('/').map(Number);
+    return Date.UTC(year, month - 1, dayOfMonth) / DAY;
+  }
+
+  function day(at: Instant, now: number): string {
+    const name = (['yesterday', 'today', 'tomorrow'] as const)[dayNumber(at) - dayNumber(now) + 1];
+    return name ? i18n.t(`time.${name}`) : date(at);
+  }
+
+  function dayAndTime(at: Instant, now: number): string {
+    if (dayNumber(at) === dayNumber(now)) return time(at);
+    return i18n.t('time.dayAndTime', { day: day(at, now), time: time(at) });
+  }
+
+  function distance(metres: number): string {
+    const [small, smallUnit, large, largeUnit] = miles
+      ? ([metres / METRES_PER_FOOT, 'feet', metres / METRES_PER_MILE, 'miles'] as const)
+      : ([metres, 'metres', metres / 1000, 'kilometres'] as const);
+    const rounded = small < 100 ? Math.round(small) : Math.round(small / 10) * 10;
+    return rounded < 1000
+      ? i18n.t(`units.${smallUnit}`, { value: rounded })
+      : i18n.t(`units.${largeUnit}`, { value: tenths.format(large) });
+  }
+
+  return { time, date, day, dayAndTime, duration, age, distance };
+}

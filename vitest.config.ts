@@ -1,14 +1,20 @@
 import { defineConfig } from 'vitest/config';
+import { findTestData } from './scripts/paths.ts';
 
-const slow = { testTimeout: 60_000, hookTimeout: 60_000 };
+const common = {
+  testTimeout: 60_000,
+  hookTimeout: 60_000,
+  env: { TEST_DATA_DIR: findTestData() ?? '' },
+};
+const withDatabase = { ...common, globalSetup: 'server/src/__tests__/support/globalSetup.ts' };
 
 export default defineConfig({
   test: {
     projects: [
-      { test: { name: 'unit', include: ['{domain,demo,bench,scripts}/**/*.test.ts'], ...slow } },
-      { test: { name: 'api', include: ['server/**/*.test.ts'], ...slow } },
-      { test: { name: 'simulation', include: ['e2e/simulation/**/*.test.ts'], ...slow } },
-      { test: { name: 'browser', include: ['e2e/browser/**/*.test.ts'], ...slow } },
+      { test: { name: 'unit', include: ['{domain,demo,bench,scripts}/**/*.test.ts'], ...common } },
+      { test: { name: 'api', include: ['server/**/*.test.ts'], ...withDatabase } },
+      { test: { name: 'simulation', include: ['e2e/simulation/**/*.test.ts'], ...withDatabase } },
+      { test: { name: 'browser', include: ['e2e/browser/**/*.test.ts'], ...withDatabase } },
     ],
   },
 });

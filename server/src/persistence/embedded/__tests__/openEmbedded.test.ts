@@ -1,0 +1,146 @@
+import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { pino } from 'pino';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import { createEmbeddedDatabase } from '../../../__tests__/support/testDatabase';
+import { OperatorError } from '../../../operatorError';
+import { openEmbedded } from '../openEmbedded';
+
+const PATIENT = { timeout: 40_000, interval: 100 };
+
+let database, dataDir, connection;
+
+const open = (timings = {}) => openEmbedded(dataDir, pino({ level: 'silent' }), timings);
+const rows = async (query) => (await connection.pool.query(query)).rows;
+const newListener = () => ({ onMessage: vi.fn(), onInterrupted: vi.fn() });
+
+beforeEach(async () => {
+  database = await createEmbeddedDatabase();
+  dataDir = database.env.DATA_DIR;
+});
+
+afterEach(async () => {
+  await connection?.close();
+  connection = undefined;
+  await database.remove();
+});
+
+describe('the driver', () => {
+  test('keeps named statements and listening through a failed query', async () => {
+    connection = await open();
+    const [news, weather] = [newListener(), newListener()];
+    await connection.listen('news', news);
+    await connection.listen('weather', weather);
+    const announce = (text) =>
+      rows({ name: 'announce', text: "select pg_notify('news', $1)", values: [text] });
+
+    await announce('before');
+    // The pool replaces its client after any error.
+    await expect(rows({ text: 'select 1 / $1', values: [0] })).rejects.toMatchObject({
+      code: '22012',
+    });
+    await announce('after');
+
+    expect(news.onMessage.mock.calls).toEqual([['before'], ['after']]);
+    expect(news.onInterrupted).not.toHaveBeenCalled();
+    expect(weather.onMessage).not.toHaveBeenCalled();
+  });
+
+  test('rolls back what a dropped client left open', async () => {
+    connection = await open();
+    await rows('create table notes (body text)');
+    const client = await connection.pool.connect();
+    await client.query("begin; insert into notes values ('unfinished')");
+    client.release(true);
+
+    expect(await rows('select * from notes')).toEqual([]);
+  });
+
+  test('carries megabytes both ways, and has trigram search', async () => {
+    connection = await open();
+    const text = 'İstanbul '.repeat(400_000);
+    expect(await rows({ text: 'select $1::text as text', values: [text] })).toEqual([{ text }]);
+
+    await rows('create extension pg_trgm');
+    expect(await rows("select similarity('word', 'word') as score")).toEqual([{ score: 1 }]);
+  });
+});
+
+describe('the folder', () => {
+  test('is refused while it is held, and free after a close', async () => {
+    connection = await open();
+    await rows('create table kept as select 7 as n');
+
+    const refusal = await open().catch((error) => error);
+    expect(refusal).toBeInstanceOf(OperatorError);
+    expect(refusal.message).toContain(`Another process is using the data folder ${dataDir}`);
+
+    await connection.close();
+    connection = await open();
+    expect(await rows('select n from kept')).toEqual([{ n: 7 }]);
+  });
+
+  test('opens after a crash during its creation, which left a lock and half a database', async () => {
+    await rm(join(dataDir, 'database'), { recursive: true });
+    await mkdir(join(dataDir, 'database.lock'));
+    await mkdir(join(dataDir, 'database.new'));
+    await writeFile(join(dataDir, 'database.new/PG_VERSION'), '');
+
+    connection = await open();
+
+    expect(await rows('select 1 as n')).toEqual([{ n: 1 }]);
+    expect(await readdir(dataDir)).toEqual(['database', 'database.lock']);
+  });
+
+  test('is reported, unlocked and not replaced when it is damaged', async () => {
+    const control = join(dataDir, 'database/global/pg_control');
+    await writeFile(control, 'damaged');
+
+    await expect(open()).rejects.toBeInstanceOf(OperatorError);
+
+    expect(await readFile(control, 'utf8')).toBe('damaged');
+    expect(await readdir(dataDir)).toEqual(['database']);
+  });
+});
+
+describe('a thread that fails', () => {
+  test.each([
+    ['hangs', 'do $$ begin loop end loop; end $$', /no answer/],
+    ['meets a fatal error', 'select pg_terminate_backend(pg_backend_pid())', /FATAL/],
+  ])('is replaced when it %s, with its data and its listeners', async (_, statement, cause) => {
+    connection = await open({ stallMs: 5000 });
+    const listener = newListener();
+    await connection.listen('news', listener);
+    await rows('create table kept as select 7 as n');
+
+    await expect(rows(statement)).rejects.toThrow(cause);
+    expect(listener.onInterrupted).toHaveBeenCalledOnce();
+    expect(connection.isListening()).toBe(false);
+    await expect(rows('select 1')).rejects.toMatchObject({ code: 'ECONNRESET' });
+
+    await vi.waitUntil(connection.isListening, PATIENT);
+    await rows("notify news, 'back'");
+    expect(listener.onMessage.mock.calls).toEqual([['back']]);
+    expect(await rows('select n from kept')).toEqual([{ n: 7 }]);
+  });
+});
+
+test('maintenance checkpoints, and vacuums only the tables that changed', async () => {
+  connection = await open({ maintenanceMs: 200 });
+  await rows('create table quiet (n int); create table busy as select generate_series(1, 999) n');
+  await rows('update busy set n = n + 1');
+  const [{ written }] = await rows('select pg_current_wal_lsn() as written');
+
+  await vi.waitFor(async () => {
+    expect(
+      await rows(`select relname, n_dead_tup::int as dead, last_vacuum is not null as vacuumed
+                  from pg_stat_user_tables order by relname`),
+    ).toEqual([
+      { relname: 'busy', dead: 0, vacuumed: true },
+      { relname: 'quiet', dead: 0, vacuumed: false },
+    ]);
+    expect(
+      await rows(`select redo_lsn >= '${written}' as passed from pg_control_checkpoint()`),
+    ).toEqual([{ passed: true }]);
+  }, PATIENT);
+});

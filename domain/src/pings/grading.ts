@@ -29,3 +29,10 @@ export function isReachable(a: Fix, b: Fix): boolean {
   const seconds = Math.abs(b.at - a.at) / SECOND;
   return distanceM(a, b) <= MAX_SPEED_M_PER_S * seconds + uncertaintyM(a, b);
 }
+
+/** Oldest first, with only the most accurate fix of any one moment: a repeat proves nothing. */
+export function inTimeOrder(fixes: readonly Fix[]): Fix[] {
+  return [...fixes]
+    .sort((a, b) => a.at - b.at || (a.accuracyM ?? 0) - (b.accuracyM ?? 0))
+    .filter((fix, index, sorted) => fix.at !== sorted[index - 1]?.at);
+}

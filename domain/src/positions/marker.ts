@@ -1,6 +1,6 @@
 import { MINUTE } from '../common/time';
 import type { Fix } from '../pings/fix';
-import { couldBeSamePlace, isCoarse, isReachable } from '../pings/grading';
+import { couldBeSamePlace, inTimeOrder, isCoarse, isReachable } from '../pings/grading';
 
 /** Longer than a red light. */
 export const STILL_AFTER_MS = 2 * MINUTE;
@@ -51,11 +51,7 @@ function reconsider(previous: MarkerState, arrived: readonly Fix[]): MarkerState
 
 function replay(start: MarkerState | null, fixes: readonly Fix[]): MarkerState | null {
   let state = start;
-  let lastAt = -Infinity;
-  for (const { lat, lng, accuracyM, at } of [...fixes].sort(byTimeThenAccuracy)) {
-    // A fix that is repeated must not bear itself out.
-    if (at === lastAt) continue;
-    lastAt = at;
+  for (const { lat, lng, accuracyM, at } of inTimeOrder(fixes)) {
     const fix = { lat, lng, accuracyM, at };
     state = state ? weigh(state, fix) : standAlone(fix);
   }
@@ -88,8 +84,4 @@ function moveTo(state: MarkerState, fix: Fix): MarkerState {
 
 function isVaguer(fix: Fix, other: Fix): boolean {
   return isCoarse(fix) && !isCoarse(other);
-}
-
-function byTimeThenAccuracy(a: Fix, b: Fix): number {
-  return a.at - b.at || (a.accuracyM ?? 0) - (b.accuracyM ?? 0);
 }

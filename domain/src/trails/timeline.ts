@@ -1,0 +1,72 @@
+import { pointBetween } from '../geo/between';
+import type { Point } from '../geo/distance';
+import type { Segment, Stop, Trail } from './schemas';
+
+interface Span {
+  from: number;
+  to: number;
+}
+
+/** One part of a day. Stops are numbered from 1. */
+export type Episode =
+  | (Span & { kind: 'stop'; number: number; stop: Stop })
+  | (Span & { kind: Segment['kind']; segment: Segment });
+
+export interface DayTotals {
+  drivingMs: number;
+  /** Stopped at one of the technician's jobs. */
+  onSiteMs: number;
+}
+
+export interface Whereabouts {
+  episode: Episode;
+  /** Null in a gap: the trail does not guess. */
+  position: Point | null;
+}
+
+function spanOf({ from, to }: Stop | Segment): Span {
+  return { from: Date.parse(from), to: Date.parse(to) };
+}
+
+/** Drives, gaps and stops in order of time, without the few metres that took no time. */
+export function timelineOf({ segments, stops }: Pick<Trail, 'segments' | 'stops'>): Episode[] {
+  const episodes: Episode[] = [
+    ...segments.map((segment) => ({ ...spanOf(segment), kind: segment.kind, segment })),
+    ...stops.map((stop, index) => ({
+      ...spanOf(stop),
+      kind: 'stop' as const,
+      number: index + 1,
+      stop,
+    })),
+  ];
+  return episodes.filter(({ from, to }) => to > from).sort((a, b) => a.from - b.from);
+}
+
+export function totalsOf(timeline: readonly Episode[]): DayTotals {
+  const totalMs = (counts: (episode: Episode) => boolean): number =>
+    timeline.filter(counts).reduce((sum, { from, to }) => sum + to - from, 0);
+  return {
+    drivingMs: totalMs(({ kind }) => kind === 'drive'),
+    onSiteMs: totalMs((episode) => episode.kind === 'stop' && episode.stop.job !== null),
+  };
+}
+
+/** Where the technician was at `time`; null before the first ping and after the last. */
+export function whereAt(timeline: readonly Episode[], time: number): Whereabouts | null {
+  const episode = timeline.findLast(({ from, to }) => from <= time && time <= to);
+  if (!episode) return null;
+  if (episode.kind === 'stop') {
+    return { episode, position: { lat: episode.stop.lat, lng: episode.stop.lng } };
+  }
+  return { episode, position: episode.kind === 'gap' ? null : along(episode.segment, time) };
+}
+
+function along({ points }: Segment, time: number): Point | null {
+  const index = points.findIndex(({ at }) => Date.parse(at) >= time);
+  const [before, after] = [points[index - 1], points[index]];
+  if (!after) return null;
+  if (!before) return { lat: after.lat, lng: after.lng };
+
+  const [start, end] = [Date.parse(before.at), Date.parse(after.at)];
+  return pointBetween(before, after, (time - start) / (end - start));
+}

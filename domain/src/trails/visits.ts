@@ -1,0 +1,87 @@
+import { pointBetween } from '../geo/between';
+import { distanceM } from '../geo/distance';
+import type { Fix } from '../pings/fix';
+import { DRIFT_M, isCoarse } from '../pings/grading';
+import { isStop, withFullTimes, type Stay } from './stays';
+import { BEST_ACCURACY_M, SITE_M } from './thresholds';
+
+/** Fixes in a row that show one place, with their centre: a second's passing or a day's parking. */
+export interface Visit extends Stay {
+  fixes: Fix[];
+  /** How firmly the fixes pin the centre down. */
+  weight: number;
+}
+
+/** The places of a day in order, without those that only the phone's errors put there. */
+export function findVisits(fixes: readonly Fix[]): Visit[] {
+  return withoutWandering(withFullTimes(withoutHops(groupByPlace(fixes))));
+}
+
+function groupByPlace(fixes: readonly Fix[]): Visit[] {
+  const visits: Visit[] = [];
+  for (const fix of fixes) {
+    const { lat, lng, at, accuracyM } = fix;
+    const weight = 1 / Math.max(accuracyM ?? 0, BEST_ACCURACY_M) ** 2;
+    const visit = { lat, lng, from: at, to: at, fixes: [fix], weight };
+    const current = visits.at(-1);
+    if (current && belongsTo(current, fix)) {
+      absorb(current, visit);
+    } else {
+      visits.push(visit);
+    }
+  }
+  return visits;
+}
+
+function belongsTo(visit: Visit, fix: Fix): boolean {
+  const centreAccuracyM = 1 / Math.sqrt(visit.weight);
+  return distanceM(visit, fix) <= Math.max(DRIFT_M, fix.accuracyM ?? 0, centreAccuracyM);
+}
+
+function absorb(visit: Visit, later: Visit): void {
+  visit.weight += later.weight;
+  Object.assign(visit, pointBetween(visit, later, later.weight / visit.weight));
+  visit.to = later.to;
+  for (const fix of later.fixes) visit.fixes.push(fix);
+}
+
+function withoutHops(visits: readonly Visit[]): Visit[] {
+  const kept: Visit[] = [];
+  for (const next of visits) {
+    while (isHop(kept.at(-2), kept.at(-1), next)) kept.pop();
+    kept.push(next);
+  }
+  return kept;
+}
+
+/** Whether the position only leapt to a tower or a misplaced Wi-Fi, between `before` and `after`. */
+function isHop(before: Visit | undefined, visit: Visit | undefined, after: Visit): boolean {
+  if (!before || !visit) return false;
+  const directM = distanceM(before, after);
+  const legsM = [distanceM(before, visit), distanceM(visit, after)];
+  const isBrief = !isStop(visit);
+  const isVague = visit.fixes.every(isCoarse);
+
+  // A real trip out and back would have left pings along the way.
+  if (directM <= SITE_M && Math.min(...legsM) > SITE_M) return isBrief || isVague;
+  // A coarse fix may fill in the way, but is no proof of having doubled back.
+  return isBrief && isVague && Math.max(...legsM) > directM;
+}
+
+/** Coming back to a stop without having left its site, or stopped elsewhere, continues the stop. */
+function withoutWandering(visits: readonly Visit[]): Visit[] {
+  const kept: Visit[] = [];
+  let base: { stop: Visit; index: number } | null = null;
+
+  for (const visit of visits) {
+    if (base && distanceM(base.stop, visit) <= DRIFT_M) {
+      absorb(base.stop, visit);
+      kept.length = base.index + 1;
+      continue;
+    }
+    if (isStop(visit)) base = { stop: visit, index: kept.length };
+    else if (base && distanceM(base.stop, visit) > SITE_M) base = null;
+    kept.push(visit);
+  }
+  return kept;
+}

@@ -1,4 +1,4 @@
-import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pino } from 'pino';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
@@ -8,15 +8,17 @@ import { openEmbedded } from '../openEmbedded';
 
 const PATIENT = { timeout: 40_000, interval: 100 };
 
-let database, dataDir, connection;
+let database, dataDir, connection, logged;
 
-const open = (timings = {}) => openEmbedded(dataDir, pino({ level: 'silent' }), timings);
+const log = pino({}, { write: (line) => logged.push(JSON.parse(line).msg) });
+const open = (timings = {}) => openEmbedded(dataDir, log, timings);
 const rows = async (query) => (await connection.pool.query(query)).rows;
 const newListener = () => ({ onMessage: vi.fn(), onInterrupted: vi.fn() });
 
 beforeEach(async () => {
   database = await createEmbeddedDatabase();
   dataDir = database.env.DATA_DIR;
+  logged = [];
 });
 
 afterEach(async () => {
@@ -104,24 +106,48 @@ describe('the folder', () => {
 });
 
 describe('a thread that fails', () => {
-  test.each([
-    ['hangs', 'do $$ begin loop end loop; end $$', /no answer/],
-    ['meets a fatal error', 'select pg_terminate_backend(pg_backend_pid())', /FATAL/],
-  ])('is replaced when it %s, with its data and its listeners', async (_, statement, cause) => {
-    connection = await open({ stallMs: 5000 });
-    const listener = newListener();
+  let listener;
+
+  async function openWithData(timings) {
+    connection = await open(timings);
+    listener = newListener();
     await connection.listen('news', listener);
     await rows('create table kept as select 7 as n');
+  }
 
-    await expect(rows(statement)).rejects.toThrow(cause);
+  async function expectOutage() {
     expect(listener.onInterrupted).toHaveBeenCalledOnce();
     expect(connection.isListening()).toBe(false);
     await expect(rows('select 1')).rejects.toMatchObject({ code: 'ECONNRESET' });
+  }
 
+  async function expectRecovery() {
     await vi.waitUntil(connection.isListening, PATIENT);
     await rows("notify news, 'back'");
     expect(listener.onMessage.mock.calls).toEqual([['back']]);
     expect(await rows('select n from kept')).toEqual([{ n: 7 }]);
+  }
+
+  test('is replaced when it hangs, with its data and its listeners', async () => {
+    await openWithData({ stallMs: 5000 });
+
+    await expect(rows('do $$ begin loop end loop; end $$')).rejects.toThrow(/no answer/);
+
+    await expectOutage();
+    await expectRecovery();
+  });
+
+  test('is replaced after a disk fault, once the fault has gone', async () => {
+    await openWithData({ reopenMs: 50 });
+    const control = join(dataDir, 'database/global/pg_control');
+    await rename(control, `${control}.away`);
+
+    await expect(rows('checkpoint')).rejects.toThrow(/PANIC/);
+    await vi.waitUntil(() => logged.includes('Could not reopen the embedded database'), PATIENT);
+    await expectOutage();
+
+    await rename(`${control}.away`, control);
+    await expectRecovery();
   });
 });
 

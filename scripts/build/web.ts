@@ -1,0 +1,31 @@
+import { cp, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
+import { fromRoot } from '../paths';
+import { expoExport } from './expoExport';
+import { listFiles } from './fingerprint';
+
+const MAP_WORKER = 'maplibre-gl-worker.mjs';
+const COMPRESSIBLE = /\.(html|m?js|css|json|svg|ttf|ico)$/;
+
+/** The server sends these twins as they are, and compresses nothing itself. */
+async function writeCompressedTwins(file: string): Promise<void> {
+  const content = await readFile(file);
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(content));
+  await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
+}
+
+export async function buildWeb(outDir: string): Promise<void> {
+  await expoExport(outDir, ['--platform', 'web'], {
+    EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
+    EXPO_UNSTABLE_TREE_SHAKING: '1',
+  });
+  // MapLibre loads its worker by address, so Metro never sees it.
+  await cp(
+    fromRoot('node_modules/maplibre-gl/dist', MAP_WORKER),
+    join(outDir, 'maplibre', MAP_WORKER),
+  );
+  const files = listFiles(outDir).filter((file) => COMPRESSIBLE.test(file));
+  await Promise.all(files.map(writeCompressedTwins));
+}

@@ -1,0 +1,54 @@
+import { spawn, type SpawnOptions } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { fromRoot, ROOT } from './paths';
+
+/** Each tool's script, so that Node can run it with no shell on any system. */
+const TOOLS = {
+  'drizzle-kit': 'drizzle-kit/bin.cjs',
+  eslint: 'eslint/bin/eslint.js',
+  expo: 'expo/bin/cli',
+  jest: 'jest/bin/jest.js',
+  prettier: 'prettier/bin/prettier.cjs',
+  tsc: 'typescript/bin/tsc',
+  vitest: 'vitest/vitest.mjs',
+};
+
+/** A step that has already explained itself, so it needs no stack trace. */
+export class StepFailed extends Error {}
+
+/** Ends a command that failed in an expected way with one line. */
+export function exitIfStepFailed(error: unknown): never {
+  if (!(error instanceof StepFailed)) throw error;
+  console.error(error.message);
+  process.exit(1);
+}
+
+/** Runs an installed tool to its end. `env` adds to this process's environment. */
+export async function runTool(
+  tool: keyof typeof TOOLS,
+  args: string[],
+  { env, ...options }: SpawnOptions = {},
+): Promise<void> {
+  const child = spawn(process.execPath, [fromRoot('node_modules', TOOLS[tool]), ...args], {
+    cwd: ROOT,
+    stdio: 'inherit',
+    env: { ...process.env, ...env },
+    ...options,
+  });
+  const [code, signal] = await once(child, 'exit');
+  if (code !== 0) throw new StepFailed(`${tool} failed (${signal ?? `exit code ${code}`}).`);
+}
+
+/** The first of `names` that is on PATH or in one of `otherFolders`. */
+export function findProgram(names: string[], otherFolders: string[] = []): string | undefined {
+  const folders = [...(process.env.PATH ?? '').split(delimiter), ...otherFolders];
+  return names.flatMap((name) => folders.map((folder) => join(folder, name))).find(existsSync);
+}
+
+export function findChromium(): string | undefined {
+  return (
+    process.env.CHROMIUM_PATH || findProgram(['chromium', 'chromium-browser', 'google-chrome'])
+  );
+}

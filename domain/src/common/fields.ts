@@ -4,7 +4,7 @@ export const uuid = z.guid('Must be a UUID').toLowerCase();
 
 export const instant = z.iso
   .datetime({ offset: true, error: 'Must be an ISO 8601 time with a zone' })
-  .refine((time) => time >= '1970' && time < '9999', 'Must lie between the years 1970 and 9998');
+  .refine((time) => time >= '1970-01-02' && time < '9999', 'Must lie between 1970 and 9999');
 
 export const latitude = z
   .number('Latitude must be a number')
@@ -38,8 +38,13 @@ export const idParams = z.object({ id: uuid });
 
 export const MAX_PAGE_SIZE = 200;
 
+const cursor = z
+  .string()
+  .regex(/^\d{1,14}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/, 'Pass on nextCursor unchanged')
+  .transform((text) => ({ time: parseInt(text), id: text.slice(text.indexOf('_') + 1) }));
+
 export const pageQuery = z.object({
-  cursor: freeText(200).optional(),
+  cursor: cursor.optional(),
   limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(50),
 });
 

@@ -1,0 +1,47 @@
+import { isNullIsland } from '../geo/distance';
+import { MAX_AHEAD_MS, RETENTION_MS } from '../shifts/limits';
+import { latestEnd, type ShiftSpan } from '../shifts/span';
+import type { Fix } from './fix';
+import { pingSchema, type PingRefusal, type PingResult } from './schemas';
+
+export interface AcceptedPing extends Fix {
+  id: string;
+}
+
+export interface CheckContext {
+  now: number;
+  correctionMs: number;
+  shift: ShiftSpan;
+}
+
+type Check = (fix: Fix, context: CheckContext) => boolean;
+
+/** Only the impossible is refused. A doubtful fix is stored, and graded when it is used. */
+const CHECKS: [PingRefusal, Check][] = [
+  ['out_of_range', isNullIsland],
+  ['in_the_future', ({ at }, { now }) => at > now + MAX_AHEAD_MS],
+  ['too_old', ({ at }, { now }) => at < now - RETENTION_MS],
+  ['before_shift', ({ at }, { shift }) => at < shift.startedAt],
+  ['after_shift', ({ at }, { shift }) => at > latestEnd(shift)],
+];
+
+/** Reads one ping of an upload and puts it on the server's clock, or says why it is refused. */
+export function checkPing(sent: unknown, context: CheckContext): AcceptedPing | PingRefusal {
+  const { data, error } = pingSchema.safeParse(sent);
+  if (error) {
+    const isWellFormed = error.issues.every(
+      ({ code }) => code === 'too_big' || code === 'too_small',
+    );
+    return isWellFormed ? 'out_of_range' : 'malformed';
+  }
+
+  const { id, lat, lng, accuracyM } = data;
+  const ping = { id, lat, lng, accuracyM, at: Date.parse(data.at) + context.correctionMs };
+  return CHECKS.find(([, refuses]) => refuses(ping, context))?.[0] ?? ping;
+}
+
+/** The id as the phone spelled it, so that it can match each result to its ping. */
+export function idAsSent(sent: unknown): PingResult['id'] {
+  const hasId = typeof sent === 'object' && sent !== null && 'id' in sent;
+  return hasId && typeof sent.id === 'string' ? sent.id : null;
+}

@@ -1,0 +1,31 @@
+import { MAX_SHIFT_MS } from './limits';
+import type { EndReason } from './schemas';
+
+export interface ShiftSpan {
+  startedAt: number;
+  endedAt: number | null;
+  endReason: EndReason | null;
+}
+
+/** The last moment that belongs to the shift, or will if nobody ends it. */
+export function latestEnd(shift: ShiftSpan): number {
+  return shift.endedAt ?? shift.startedAt + MAX_SHIFT_MS;
+}
+
+/** The shift as it stands at `now`: one that nobody ended has run out by itself. */
+export function settleShift<Span extends ShiftSpan>(shift: Span, now: number): Span {
+  const hasRunOut = shift.endedAt === null && now >= latestEnd(shift);
+  return hasRunOut ? { ...shift, endedAt: latestEnd(shift), endReason: 'time_limit' } : shift;
+}
+
+/** Of all the ways in which a shift is ended, the earliest holds. */
+export function endShiftAt<Span extends ShiftSpan>(
+  shift: Span,
+  time: number,
+  endReason: EndReason,
+): Span {
+  const endedAt = Math.max(time, shift.startedAt);
+  return endedAt < latestEnd(shift)
+    ? { ...shift, endedAt, endReason }
+    : settleShift(shift, endedAt);
+}

@@ -1,0 +1,59 @@
+import { SECOND } from '@service-tracking/domain/common/time';
+import * as Location from 'expo-location';
+import * as TaskManager from 'expo-task-manager';
+import { AppState } from 'react-native';
+import { i18n } from '../../i18n';
+import type { Capture, Reading } from './types';
+
+// The system remembers this name across updates of the app.
+const TASK_NAME = 'shift-location';
+
+function toReading({ coords, timestamp, mocked }: Location.LocationObject): Reading {
+  // Android reports an unknown accuracy as 0, and iOS as a negative number.
+  const accuracyM = coords.accuracy !== null && coords.accuracy > 0 ? coords.accuracy : null;
+  return {
+    lat: coords.latitude,
+    lng: coords.longitude,
+    accuracyM,
+    stamp: timestamp,
+    mocked: mocked ?? false,
+  };
+}
+
+export const capture: Capture = {
+  worksInBackground: true,
+
+  // Android starts the service, and iOS honours "While using", only for an app in front.
+  canStart: () => AppState.currentState !== 'background',
+
+  deliverTo(handler) {
+    // An error comes with no data. It is still a chance to notice a lost permission.
+    TaskManager.defineTask<{ locations?: Location.LocationObject[] } | null>(
+      TASK_NAME,
+      ({ data }) => handler((data?.locations ?? []).map(toReading)),
+    );
+  },
+
+  // No native option means "2 minutes or 100 m", so every fix comes and the sampler chooses.
+  start: () =>
+    Location.startLocationUpdatesAsync(TASK_NAME, {
+      accuracy: Location.Accuracy.High,
+      timeInterval: 15 * SECOND,
+      distanceInterval: 0,
+      // iOS ignores timeInterval. This bundles its fixes while the app is in the background.
+      deferredUpdatesInterval: 10 * SECOND,
+      pausesUpdatesAutomatically: false,
+      showsBackgroundLocationIndicator: true,
+      foregroundService: {
+        notificationTitle: i18n.t('shift:notice.title'),
+        notificationBody: i18n.t('shift:notice.body'),
+        killServiceOnDestroy: false,
+      },
+    }),
+
+  async stop() {
+    if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME)) {
+      await Location.stopLocationUpdatesAsync(TASK_NAME);
+    }
+  },
+};

@@ -1,0 +1,46 @@
+import { SECOND } from '@service-tracking/domain/common/time';
+import type { Capture, DeliveryHandler } from './types';
+
+// A browser reports only changes. A new watch makes it repeat a position that has not changed.
+const REWATCH_MS = 15 * SECOND;
+
+class PageCapture implements Capture {
+  readonly worksInBackground = false;
+  private handler?: DeliveryHandler;
+  private watch?: { id: number; renewal: ReturnType<typeof setTimeout> };
+
+  deliverTo(handler: DeliveryHandler): void {
+    this.handler = handler;
+  }
+
+  canStart(): boolean {
+    return true;
+  }
+
+  async start(): Promise<void> {
+    this.clearWatch();
+    const id = navigator.geolocation.watchPosition(
+      ({ coords: { latitude: lat, longitude: lng, accuracy } }) => {
+        // With a maximumAge of 0 the position is current, however long ago it last changed.
+        const reading = { lat, lng, accuracyM: accuracy || null, stamp: Date.now(), mocked: false };
+        void this.handler?.([reading]);
+      },
+      () => void this.handler?.([]),
+      { enableHighAccuracy: true, maximumAge: 0 },
+    );
+    this.watch = { id, renewal: setTimeout(() => void this.start(), REWATCH_MS) };
+  }
+
+  async stop(): Promise<void> {
+    this.clearWatch();
+  }
+
+  private clearWatch(): void {
+    if (!this.watch) return;
+    navigator.geolocation.clearWatch(this.watch.id);
+    clearTimeout(this.watch.renewal);
+    this.watch = undefined;
+  }
+}
+
+export const capture: Capture = new PageCapture();

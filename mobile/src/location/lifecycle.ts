@@ -1,0 +1,145 @@
+import { MAX_SHIFT_MS, RETENTION_MS } from '@service-tracking/domain/shifts/limits';
+import { Mutex } from 'async-mutex';
+import { randomUUID } from 'expo-crypto';
+import { useSessionStore } from '../store/sessionStore';
+import { capture } from './device/capture';
+import { permissions } from './device/permissions';
+import {
+  newShiftRecord,
+  openShiftOf,
+  type Ledger,
+  type ShiftRecord,
+  type StopReason,
+} from './queue/ledger';
+import { countWaiting, discard } from './queue/pingQueue';
+import { useShiftStatus } from './shiftStatus';
+import type { Moment, SteadyClock } from './time/steadyClock';
+
+/** Opens and closes shifts, and keeps the system's capture running exactly while one is open. */
+export class Lifecycle {
+  private readonly lock = new Mutex();
+  /** A stop that has not reached the disk yet. */
+  private wantedStop: StopReason | null = null;
+
+  constructor(
+    private readonly ledger: Ledger,
+    private readonly clock: SteadyClock,
+  ) {}
+
+  /** `stillWanted` keeps a prompt that is answered late from overruling a newer wish. */
+  async start(staffId: string, stillWanted: () => boolean): Promise<void> {
+    // Outside the lock, since the prompts may never be answered.
+    const access = await permissions.request().catch(() => permissions.read());
+    await this.lock.runExclusive(async () => {
+      if (!stillWanted()) return;
+      useShiftStatus.setState(access);
+      if (access.obstacle || (await this.closeIfDue())) return;
+      await this.open(staffId);
+    });
+  }
+
+  async stop(reason: 'toggle' | 'sign_out'): Promise<void> {
+    this.wantedStop = reason;
+    await this.review();
+  }
+
+  /** The server says that this shift is over. */
+  stopAsTold(shiftId: string, reason: StopReason): Promise<void> {
+    return this.lock.runExclusive(async () => {
+      if (openShiftOf(await this.ledger.read())?.id === shiftId) await this.close(reason);
+    });
+  }
+
+  /** Stops the shift if anything says that it must. Returns whether one is still open. */
+  review(): Promise<boolean> {
+    return this.lock.runExclusive(() => this.closeIfDue());
+  }
+
+  /** Registers with the system again, which forgets after a reboot or a battery saver's sweep. */
+  revive(): Promise<void> {
+    return this.lock.runExclusive(async () => {
+      if ((await this.closeIfDue()) && capture.canStart()) await this.startCapture();
+    });
+  }
+
+  /** Deletes what has been delivered, and what can never be. */
+  async tidy(): Promise<void> {
+    const moment = await this.clock.peek();
+    await this.ledger.update((state) => discard(state, (shift) => isFinished(shift, moment)));
+  }
+
+  private async open(staffId: string): Promise<void> {
+    const { now } = await this.clock.read();
+    if (!(await this.startCapture())) return;
+    try {
+      await this.ledger.update((state) => {
+        state.shifts.push(newShiftRecord(randomUUID(), staffId, now));
+        state.lastStop = null;
+      });
+    } catch (error) {
+      await capture.stop();
+      throw error;
+    }
+  }
+
+  private async startCapture(): Promise<boolean> {
+    const started = await capture.start().then(
+      () => true,
+      () => false,
+    );
+    useShiftStatus.setState({ fault: started ? null : 'capture' });
+    return started;
+  }
+
+  private async closeIfDue(): Promise<boolean> {
+    const wanted = this.wantedStop;
+    if (wanted) {
+      await this.close(wanted);
+      this.wantedStop = null;
+      return false;
+    }
+    const shift = openShiftOf(await this.ledger.read());
+    if (!shift) {
+      await capture.stop();
+      return false;
+    }
+    const reason = await this.reasonToStop(shift);
+    if (reason) await this.close(reason);
+    return reason === null;
+  }
+
+  private async reasonToStop(shift: ShiftRecord): Promise<StopReason | null> {
+    const { identity, endReason } = useSessionStore.getState();
+    if (identity?.staff.id !== shift.staffId)
+      return endReason === 'removed' ? 'removed' : 'sign_out';
+    if (identity.staff.role !== 'technician') return 'role_changed';
+    if ((await this.clock.peek()).since(shift.startedAt) >= MAX_SHIFT_MS) return 'time_limit';
+
+    const access = await permissions.read();
+    useShiftStatus.setState(access);
+    // Location that is switched off can come back by itself. A permission cannot.
+    return access.obstacle && access.obstacle !== 'location_off' ? 'permission_lost' : null;
+  }
+
+  /** The one way to stop. It needs no network, and capture ends even if the disk fails. */
+  private async close(reason: StopReason): Promise<void> {
+    try {
+      await this.ledger.update(async (state) => {
+        const shift = openShiftOf(state);
+        if (!shift) return;
+        shift.end = { at: (await this.clock.read()).now, reason, sent: false };
+        state.lastStop = { staffId: shift.staffId, reason };
+      });
+    } finally {
+      await capture.stop();
+    }
+  }
+}
+
+function isFinished(shift: ShiftRecord, moment: Moment): boolean {
+  if (!shift.end) return false;
+  const delivered = shift.end.sent && countWaiting([shift]) === 0;
+  return (
+    delivered || shift.end.reason === 'removed' || moment.since(shift.startedAt) > RETENTION_MS
+  );
+}

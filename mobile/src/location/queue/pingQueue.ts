@@ -1,0 +1,76 @@
+import { MAX_PINGS_PER_REQUEST } from '@service-tracking/domain/shifts/limits';
+import { z } from 'zod';
+import { storedKeys, storedValue, textStore, type StoredValue } from '../../store/storage';
+import { queuedPingSchema, type LedgerState, type QueuedPing, type ShiftRecord } from './ledger';
+
+// Android cannot read a value past 2 MB, so a long queue is cut into chunks that never change.
+const CHUNK_SIZE = 100;
+const CHUNKS_PER_BATCH = MAX_PINGS_PER_REQUEST / CHUNK_SIZE - 1;
+
+const chunkSchema = z.object({ version: z.literal(1), pings: z.array(queuedPingSchema) });
+
+const chunkPrefix = (shiftId: string): string => `location.pings.${shiftId}.`;
+
+function storedChunk(shiftId: string, chunk: number): StoredValue<z.infer<typeof chunkSchema>> {
+  return storedValue(chunkPrefix(shiftId) + chunk, chunkSchema);
+}
+
+export interface Batch {
+  /** Newest first. */
+  pings: QueuedPing[];
+  chunks: { chunk: number; pings: QueuedPing[] }[];
+}
+
+export function countWaiting(shifts: ShiftRecord[]): number {
+  return shifts.reduce(
+    (sum, shift) => sum + shift.recent.length + shift.chunks.length * CHUNK_SIZE,
+    0,
+  );
+}
+
+/** The newest pings that fit in one request. */
+export async function newestBatch(shift: ShiftRecord): Promise<Batch> {
+  const chunks = await Promise.all(
+    shift.chunks.slice(-CHUNKS_PER_BATCH).map(async (chunk) => ({
+      chunk,
+      pings: (await storedChunk(shift.id, chunk).read())?.pings ?? [],
+    })),
+  );
+  return { chunks, pings: [...chunks.flatMap(({ pings }) => pings), ...shift.recent].reverse() };
+}
+
+// The functions below change a draft of the ledger. They touch chunks before the ledger is
+// written, so dying in between leaves a chunk that is overwritten, or one that reads as empty.
+
+export async function enqueue(shift: ShiftRecord, ping: QueuedPing): Promise<void> {
+  shift.recent.push(ping);
+  if (shift.recent.length < CHUNK_SIZE) return;
+  await storedChunk(shift.id, shift.nextChunk).write({ version: 1, pings: shift.recent });
+  shift.chunks.push(shift.nextChunk++);
+  shift.recent = [];
+}
+
+/** Forgets the pings that the server has answered for. */
+export async function dequeue(
+  shift: ShiftRecord,
+  batch: Batch,
+  answered: Set<string | null>,
+): Promise<void> {
+  shift.recent = shift.recent.filter(({ id }) => !answered.has(id));
+  for (const { chunk, pings } of batch.chunks) {
+    if (!pings.every(({ id }) => answered.has(id))) continue;
+    await storedChunk(shift.id, chunk).remove();
+    shift.chunks = shift.chunks.filter((other) => other !== chunk);
+  }
+}
+
+/** Removes shifts from the phone, with every position that they hold. */
+export async function discard(
+  state: LedgerState,
+  unwanted: (shift: ShiftRecord) => boolean,
+): Promise<void> {
+  for (const shift of state.shifts.filter(unwanted)) {
+    for (const key of await storedKeys(chunkPrefix(shift.id))) await textStore.removeItem(key);
+  }
+  state.shifts = state.shifts.filter((shift) => !unwanted(shift));
+}

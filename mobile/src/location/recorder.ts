@@ -1,0 +1,69 @@
+import { MINUTE } from '@service-tracking/domain/common/time';
+import type { Fix } from '@service-tracking/domain/pings/fix';
+import { shouldKeepFix } from '@service-tracking/domain/pings/sampling';
+import { randomUUID } from 'expo-crypto';
+import type { Reading } from './device/types';
+import { openShiftOf, type LedgerState, type ShiftRecord } from './queue/ledger';
+import { enqueue } from './queue/pingQueue';
+import { ageOfFix, observeStamp } from './time/fixClock';
+import type { Moment } from './time/steadyClock';
+
+/** Going this long without a fix is worth telling the technician about. */
+export const GAP_MS = 5 * MINUTE;
+
+/**
+ * Dates a delivery's readings, samples them, and queues the kept ones in a draft of the ledger.
+ * Returns the newest fix that lies in the open shift.
+ */
+export async function record(
+  state: LedgerState,
+  readings: Reading[],
+  moment: Moment,
+): Promise<Fix | null> {
+  const shift = openShiftOf(state);
+  const inOrder = readings.filter(isUsable).sort((a, b) => a.stamp - b.stamp);
+  const newest = inOrder.at(-1);
+  if (!shift || !newest) return null;
+  state.fixClock = observeStamp(state.fixClock, newest.stamp, moment.wallTime);
+
+  let newestFix: Fix | null = null;
+  for (const reading of inOrder) {
+    const ageMs = ageOfFix(state.fixClock, reading.stamp, moment.wallTime);
+    if (ageMs === null) continue;
+    const fix = toFix(reading, moment.now - ageMs);
+    // The system's first answer is often a cached fix from before the shift.
+    if (fix.at < shift.startedAt) continue;
+
+    if (noteFix(shift, fix, moment)) newestFix = fix;
+    shift.mocked = reading.mocked;
+    if (shouldKeepFix(shift.lastKept, fix)) {
+      shift.lastKept = fix;
+      await enqueue(shift, { id: randomUUID(), ...fix });
+    }
+  }
+  return newestFix;
+}
+
+// JSON turns NaN into null, which would make the whole ledger unreadable.
+function isUsable({ lat, lng, stamp, accuracyM }: Reading): boolean {
+  return [lat, lng, stamp, accuracyM ?? 0].every(Number.isFinite);
+}
+
+/** Six decimals are 11 cm. More would only fill the disk. */
+function toFix({ lat, lng, accuracyM }: Reading, at: number): Fix {
+  return {
+    lat: Number(lat.toFixed(6)),
+    lng: Number(lng.toFixed(6)),
+    accuracyM: accuracyM && Math.ceil(accuracyM),
+    at,
+  };
+}
+
+/** Returns whether the fix is the shift's newest. */
+function noteFix(shift: ShiftRecord, fix: Fix, moment: Moment): boolean {
+  const from = shift.lastFixAt ?? shift.startedAt;
+  if (fix.at < from) return false;
+  if (moment.since(from) - moment.since(fix.at) >= GAP_MS) shift.gap = { from, to: fix.at };
+  shift.lastFixAt = fix.at;
+  return true;
+}

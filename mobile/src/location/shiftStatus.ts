@@ -1,0 +1,81 @@
+import type { Fix } from '@service-tracking/domain/pings/fix';
+import { create } from 'zustand';
+import type { Obstacle } from './device/types';
+import { openShiftOf, shiftsOf, type LedgerState, type StopReason } from './queue/ledger';
+import { countWaiting } from './queue/pingQueue';
+import type { Moment } from './time/steadyClock';
+
+/** Times are by the phone's own clock, so that a screen can compare them with `Date.now()`. */
+export interface OpenShift {
+  id: string;
+  startedAt: number;
+  lastFixAt: number | null;
+  lastUploadAt: number | null;
+  gap: { from: number; to: number } | null;
+}
+
+/** What has been observed of the signed-in user's sharing. Screens only read it. */
+export interface ShiftStatus {
+  /** Null while off shift. */
+  shift: OpenShift | null;
+  /** What the user last asked for, until it has been done or refused. */
+  wish: 'on' | 'off' | null;
+  /** The newest fix of the open shift, whether or not it became a ping. */
+  newestFix: Fix | null;
+  /** Pings on this phone that the server has not answered for. */
+  waitingPings: number;
+  /** Whether a start or an end is still to be sent. */
+  waitingChange: boolean;
+  uploadsFailing: boolean;
+  /** Why the last shift stopped, until the next starts. */
+  stopReason: StopReason | null;
+  /** What refused the last start, or hinders the open shift. */
+  obstacle: Obstacle | null;
+  /** A part of the phone that failed. */
+  fault: 'capture' | 'storage' | null;
+  precise: boolean;
+  powerSaving: boolean;
+}
+
+export const useShiftStatus = create<ShiftStatus>(() => ({
+  shift: null,
+  wish: null,
+  newestFix: null,
+  waitingPings: 0,
+  waitingChange: false,
+  uploadsFailing: false,
+  stopReason: null,
+  obstacle: null,
+  fault: null,
+  precise: true,
+  powerSaving: false,
+}));
+
+/** Where the toggle stands. */
+export function isSwitchedOn({ wish, shift }: ShiftStatus): boolean {
+  return wish ? wish === 'on' : shift !== null;
+}
+
+export function publishLedger(state: LedgerState, staffId: string | null, moment: Moment): void {
+  const own = shiftsOf(state, staffId);
+  const open = openShiftOf({ ...state, shifts: own });
+  useShiftStatus.setState({
+    shift: open
+      ? {
+          id: open.id,
+          startedAt: moment.onPhoneClock(open.startedAt),
+          lastFixAt: open.lastFixAt && moment.onPhoneClock(open.lastFixAt),
+          lastUploadAt: open.lastUploadAt && moment.onPhoneClock(open.lastUploadAt),
+          gap: open.gap && {
+            from: moment.onPhoneClock(open.gap.from),
+            to: moment.onPhoneClock(open.gap.to),
+          },
+        }
+      : null,
+    ...(!open && { newestFix: null }),
+    waitingPings: countWaiting(own),
+    waitingChange: own.some(({ start, end }) => start === 'queued' || end?.sent === false),
+    uploadsFailing: own.length > 0 && state.backOff !== null,
+    stopReason: state.lastStop?.staffId === staffId ? state.lastStop.reason : null,
+  });
+}

@@ -1,0 +1,81 @@
+import { SECOND } from '@service-tracking/domain/common/time';
+import { RETENTION_MS } from '@service-tracking/domain/shifts/limits';
+import { z } from 'zod';
+
+/*
+ * Everything queued is stamped in "steady time": the phone's clock, bent so that it never runs
+ * backwards. A leap forwards is harder, because the monotonic clock also stands still while the
+ * phone sleeps or the app is dead. So a leap is only noted. The next look at the server's clock
+ * shows whether that time really passed.
+ */
+
+/** Smaller differences are not told apart from a nap between fixes, or a slow reply. */
+const NOTICEABLE_MS = 30 * SECOND;
+const JITTER_MS = 2 * SECOND;
+const MAX_LEAPS = 50;
+
+export const timelineSchema = z.object({
+  version: z.literal(1),
+  /** Steady time minus the phone's clock. */
+  correctionMs: z.number(),
+  lastSeen: z.number(),
+  /** Where the phone's clock may have been changed since it was compared with the server's. */
+  leaps: z.array(z.object({ after: z.number(), lengthMs: z.number() })),
+  /** Server time minus steady time; null before the first comparison. */
+  offsetMs: z.number().nullable(),
+  /** The offsets that held before changes of the clock, oldest first. */
+  earlierOffsets: z.array(z.object({ until: z.number(), offsetMs: z.number() })),
+});
+export type Timeline = z.infer<typeof timelineSchema>;
+
+export function newTimeline(wallTime: number): Timeline {
+  return {
+    version: 1,
+    correctionMs: 0,
+    lastSeen: wallTime,
+    leaps: [],
+    offsetMs: null,
+    earlierOffsets: [],
+  };
+}
+
+/** Moves `lastSeen` to the present. `atLeast` is the steady time that has certainly been reached. */
+export function advance(timeline: Timeline, wallTime: number, atLeast: number): Timeline {
+  let { correctionMs, leaps } = timeline;
+  const unexplainedMs = wallTime + correctionMs - atLeast;
+  const wentBack = unexplainedMs < -JITTER_MS;
+  if (wentBack) correctionMs -= unexplainedMs;
+  if (wentBack || unexplainedMs >= NOTICEABLE_MS) {
+    // Naps are short and many, so the shortest give way.
+    leaps = [...leaps, { after: timeline.lastSeen, lengthMs: unexplainedMs }]
+      .sort((a, b) => Math.abs(b.lengthMs) - Math.abs(a.lengthMs))
+      .slice(0, MAX_LEAPS);
+  }
+  const lastSeen = Math.max(wallTime + correctionMs, timeline.lastSeen + 1);
+  return { ...timeline, correctionMs, leaps, lastSeen };
+}
+
+export function needsComparing(timeline: Timeline): boolean {
+  return timeline.offsetMs === null || timeline.leaps.length > 0;
+}
+
+/** Takes a measured offset to the server, and blames any change on the leap that fits it best. */
+export function compare(timeline: Timeline, measuredMs: number): Timeline {
+  const { offsetMs, leaps, lastSeen } = timeline;
+  const gainedMs = (offsetMs ?? 0) - measuredMs;
+  if (Math.abs(gainedMs) < NOTICEABLE_MS)
+    return { ...timeline, leaps: [], offsetMs: offsetMs ?? 0 };
+
+  const misfit = (lengthMs: number): number => Math.abs(Math.max(0, lengthMs) - gainedMs);
+  const [culprit] = [...leaps].sort((a, b) => misfit(a.lengthMs) - misfit(b.lengthMs));
+  const earlierOffsets = timeline.earlierOffsets.filter(
+    ({ until }) => lastSeen - until < RETENTION_MS,
+  );
+  if (culprit && offsetMs !== null) earlierOffsets.push({ until: culprit.after, offsetMs });
+  return { ...timeline, leaps: [], offsetMs: measuredMs, earlierOffsets };
+}
+
+export function toServerTime(timeline: Timeline, steadyTime: number): number {
+  const earlier = timeline.earlierOffsets.find(({ until }) => steadyTime <= until);
+  return steadyTime + (earlier?.offsetMs ?? timeline.offsetMs ?? 0);
+}

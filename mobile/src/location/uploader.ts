@@ -1,0 +1,92 @@
+import { MINUTE } from '@service-tracking/domain/common/time';
+import { toApiError } from '../api/apiError';
+import { currentStaffId } from '../store/sessionStore';
+import type { Courier } from './courier';
+import { shiftsOf, type Ledger } from './queue/ledger';
+import type { SteadyClock } from './time/steadyClock';
+import { backOffMs, planErrands } from './uploadPlan';
+
+/** A request can outlast its own time-out when the system suspends the app. */
+const STUCK_MS = MINUTE;
+
+interface Run {
+  stepStartedAt: number;
+  /** More was queued after the run last looked. */
+  lookAgain: boolean;
+  done?: Promise<void>;
+}
+
+/** Decides when to send. One run at a time works through the signed-in user's errands. */
+export class Uploader {
+  private run: Run | null = null;
+  private alarm?: ReturnType<typeof setTimeout>;
+
+  constructor(
+    private readonly ledger: Ledger,
+    private readonly clock: SteadyClock,
+    private readonly courier: Courier,
+    /** Called when the next errand falls due. In the background, the next delivery does that. */
+    private readonly onAlarm: () => void,
+  ) {}
+
+  /** Sends what is due. A failed request is no error: it is tried again later. */
+  async flush(): Promise<void> {
+    const { now } = await this.clock.peek();
+    if (this.run && now - this.run.stepStartedAt < STUCK_MS) {
+      this.run.lookAgain = true;
+      return this.run.done;
+    }
+    const run: Run = { stepStartedAt: now, lookAgain: false };
+    this.run = run;
+    run.done = this.work(run);
+    return run.done;
+  }
+
+  /** For when trying again at once makes sense: the user acted, or the network is back. */
+  forgetBackOff(): Promise<void> {
+    return this.ledger.update(({ backOff }) => {
+      if (backOff) backOff.until = 0;
+    });
+  }
+
+  private async work(run: Run): Promise<void> {
+    try {
+      while (this.run === run && ((await this.step(run)) || run.lookAgain));
+    } finally {
+      if (this.run === run) this.run = null;
+    }
+  }
+
+  /** Returns false when nothing is due. */
+  private async step(run: Run): Promise<boolean> {
+    run.lookAgain = false;
+    const { now } = await this.clock.peek();
+    run.stepStartedAt = now;
+    const state = await this.ledger.read();
+    const errands = planErrands(shiftsOf(state, currentStaffId()));
+    const notBefore = state.backOff?.until ?? 0;
+    const errand = errands.find(({ dueAt }) => Math.max(dueAt, notBefore) <= now);
+
+    clearTimeout(this.alarm);
+    if (!errand) {
+      const dueAt = Math.max(notBefore, Math.min(...errands.map((next) => next.dueAt)));
+      if (errands.length > 0) this.alarm = setTimeout(this.onAlarm, dueAt - now);
+      return false;
+    }
+    try {
+      await this.courier.run(errand, await this.clock.readVerified());
+      if (state.backOff) await this.ledger.update((draft) => void (draft.backOff = null));
+    } catch (error) {
+      if (this.run === run) await this.backOff(toApiError(error).retryAfterMs);
+    }
+    return true;
+  }
+
+  private async backOff(retryAfterMs: number | null): Promise<void> {
+    const { now } = await this.clock.peek();
+    await this.ledger.update((state) => {
+      const failures = (state.backOff?.failures ?? 0) + 1;
+      state.backOff = { failures, until: now + backOffMs(failures, retryAfterMs) };
+    });
+  }
+}

@@ -7,6 +7,7 @@ import {
   type Path,
   type UseFormReturn,
 } from 'react-hook-form';
+import type { TextInputProps } from 'react-native';
 import type { z } from 'zod';
 import { ApiError } from '../api/apiError';
 import { errorText } from '../utils/errorText';
@@ -20,6 +21,8 @@ export type SchemaForm<Input extends FieldValues, Output> = UseFormReturn<
   busy: boolean;
   /** Why the last save failed, where no field is to blame. */
   failure: string | undefined;
+  /** Props that make a field's Enter key move on to another field. */
+  thenFocus: (next: Path<Input>) => TextInputProps;
 };
 
 /**
@@ -49,5 +52,13 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
     if (!isSubmitting) void form.handleSubmit((values) => save(values).catch(showRefusal))();
   }
 
-  return { ...form, submit, busy: isSubmitting, failure: errors.root?.save?.message };
+  function thenFocus(next: Path<Input>): TextInputProps {
+    return {
+      enterKeyHint: 'next',
+      submitBehavior: 'submit',
+      onSubmitEditing: () => form.setFocus(next),
+    };
+  }
+
+  return { ...form, submit, thenFocus, busy: isSubmitting, failure: errors.root?.save?.message };
 }

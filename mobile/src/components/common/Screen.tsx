@@ -11,7 +11,7 @@ interface Props extends Partial<ScreenHeaderProps> {
   /** The width of the column. '100%' lifts the limit. */
   maxWidth?: ViewStyle['maxWidth'];
   contentStyle?: StyleProp<ViewStyle>;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** The backdrop, safe areas, header and readable column that every screen has. */

@@ -2,6 +2,7 @@ export { Avatar } from './Avatar';
 export { Banner } from './Banner';
 export { Button } from './Button';
 export { Chip, ChipRow } from './Chip';
+export { copyText } from './copyText';
 export { Dialog } from './Dialog';
 export { EmptyState } from './EmptyState';
 export { FormField } from './FormField';

@@ -1,9 +1,13 @@
+import auth from './auth.json';
 import common from './common.json';
 import shift from './shift.json';
+import staff from './staff.json';
 
 /** One namespace for each feature. */
 export const en = {
+  auth,
   common,
+  staff,
   sentences: {},
   shift,
 };

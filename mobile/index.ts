@@ -1,0 +1,6 @@
+// First, because configuring NetInfo drops the listeners that it already has.
+import './src/api/connectivity';
+import { registerRootComponent } from 'expo';
+import { App } from './App';
+
+registerRootComponent(App);

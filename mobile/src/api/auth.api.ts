@@ -1,0 +1,31 @@
+import {
+  identitySchema,
+  sessionSchema,
+  type CreateShopRequest,
+  type Identity,
+  type JoinRequest,
+  type Session,
+  type SignInRequest,
+} from '@service-tracking/domain/accounts/schemas';
+import { apiClient } from './client';
+
+async function requestSession(path: string, body: object): Promise<Session> {
+  const { data } = await apiClient.post(path, body, { asStaffId: null });
+  return sessionSchema.parse(data);
+}
+
+export function signIn(request: SignInRequest): Promise<Session> {
+  return requestSession('/auth/sign-in', request);
+}
+
+export function createShop(request: CreateShopRequest): Promise<Session> {
+  return requestSession('/auth/create-shop', request);
+}
+
+export function joinShop(request: JoinRequest): Promise<Session> {
+  return requestSession('/auth/join', request);
+}
+
+export async function fetchIdentity(): Promise<Identity> {
+  return identitySchema.parse((await apiClient.get('/me')).data);
+}

@@ -1,0 +1,21 @@
+import type { Invite, Role, Staff } from '@service-tracking/domain/accounts/schemas';
+import type { Page } from '@service-tracking/domain/common/fields';
+import { apiClient } from './client';
+
+export type StaffMember = Staff & { email: string };
+
+export async function fetchStaff(): Promise<StaffMember[]> {
+  return (await apiClient.get<Page<StaffMember>>('/staff')).data.items;
+}
+
+export async function fetchInvites(): Promise<Invite[]> {
+  return (await apiClient.get<Page<Invite>>('/invites')).data.items;
+}
+
+export async function createInvite(role: Role): Promise<Invite> {
+  return (await apiClient.post<Invite>('/invites', { role })).data;
+}
+
+export async function revokeInvite(id: string): Promise<void> {
+  await apiClient.delete(`/invites/${id}`);
+}

@@ -1,0 +1,30 @@
+import type { Invite } from '@service-tracking/domain/accounts/schemas';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCreateInvite } from '../../hooks/useStaff';
+import { errorText } from '../../utils/errorText';
+import { Banner, ListRow, Spinner } from '../common';
+import { ROLE_LOOKS } from './roleLooks';
+
+const COMMONEST_FIRST = ['technician', 'counter', 'admin'] as const;
+
+/** Choosing a role makes the invite. */
+export function InviteRoles({ onCreated }: { onCreated: (invite: Invite) => void }): ReactElement {
+  const { t } = useTranslation(['staff', 'common']);
+  const create = useCreateInvite();
+  if (create.isPending) return <Spinner />;
+  return (
+    <>
+      {create.error && <Banner accent="red" message={errorText(create.error)} />}
+      {COMMONEST_FIRST.map((role) => (
+        <ListRow
+          key={role}
+          {...ROLE_LOOKS[role]}
+          title={t(`common:roles.${role}`)}
+          subtitle={t(`invite.roles.${role}`)}
+          onPress={() => create.mutate(role, { onSuccess: onCreated })}
+        />
+      ))}
+    </>
+  );
+}

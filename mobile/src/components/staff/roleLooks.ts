@@ -1,0 +1,10 @@
+import { mdiCashRegister, mdiShieldAccountOutline, mdiWrenchOutline } from '@mdi/js';
+import type { Role } from '@service-tracking/domain/accounts/schemas';
+import type { AccentName } from '../../theme';
+import type { IconPath } from '../common';
+
+export const ROLE_LOOKS: Record<Role, { icon: IconPath; accent: AccentName }> = {
+  admin: { icon: mdiShieldAccountOutline, accent: 'violet' },
+  counter: { icon: mdiCashRegister, accent: 'indigo' },
+  technician: { icon: mdiWrenchOutline, accent: 'green' },
+};

@@ -1,0 +1,34 @@
+import {
+  createShopSchema,
+  joinSchema,
+  signInSchema,
+  type CreateShopRequest,
+  type JoinRequest,
+  type SignInRequest,
+} from '@service-tracking/domain/accounts/schemas';
+import { getCalendars, getLocales } from 'expo-localization';
+import { createShop, joinShop, signIn } from '../api/auth.api';
+import { beginSession } from '../store/sessionStore';
+import { guessShopLocale } from '../utils/shopLocale';
+import { useSchemaForm, type SchemaForm } from './useSchemaForm';
+
+const NEW_ACCOUNT = { displayName: '', email: '', password: '' };
+
+export function useSignInForm(): SchemaForm<SignInRequest, SignInRequest> {
+  return useSchemaForm(signInSchema, { email: '', password: '' }, (request) =>
+    signIn(request).then(beginSession),
+  );
+}
+
+export function useCreateShopForm(): SchemaForm<CreateShopRequest, CreateShopRequest> {
+  const locale = guessShopLocale({ ...getLocales()[0], ...getCalendars()[0] });
+  return useSchemaForm(createShopSchema, { shopName: '', ...locale, ...NEW_ACCOUNT }, (request) =>
+    createShop(request).then(beginSession),
+  );
+}
+
+export function useJoinForm(inviteCode = ''): SchemaForm<JoinRequest, JoinRequest> {
+  return useSchemaForm(joinSchema, { inviteCode, ...NEW_ACCOUNT }, (request) =>
+    joinShop(request).then(beginSession),
+  );
+}

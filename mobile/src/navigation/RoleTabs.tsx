@@ -1,0 +1,45 @@
+import { mdiAccountCircleOutline, mdiBriefcaseOutline, mdiCogOutline } from '@mdi/js';
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon, type IconPath } from '../components/common';
+import { useIdentity } from '../hooks/useIdentity';
+import { AccountScreen } from '../screens/account/AccountScreen';
+import { JobsScreen } from '../screens/jobs/JobsScreen';
+import type { TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+function tab(title: string, icon: IconPath): BottomTabNavigationOptions {
+  return { title, tabBarIcon: ({ color, size }) => <Icon icon={icon} color={color} size={size} /> };
+}
+
+/** Each role lands on the first of its tabs. */
+export function RoleTabs(): ReactElement {
+  const { t } = useTranslation();
+  const { role } = useIdentity().staff;
+  return (
+    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(bar) => <TabBar {...bar} />}>
+      {role === 'technician' && (
+        <Tabs.Screen
+          name="Jobs"
+          component={JobsScreen}
+          options={tab(t('tabs.jobs'), mdiBriefcaseOutline)}
+        />
+      )}
+      <Tabs.Screen
+        name="Account"
+        component={AccountScreen}
+        options={
+          role === 'admin'
+            ? tab(t('tabs.settings'), mdiCogOutline)
+            : tab(t('tabs.account'), mdiAccountCircleOutline)
+        }
+      />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,69 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IdentityContext, useIdentity } from '../hooks/useIdentity';
+import { CreateShopScreen } from '../screens/auth/CreateShopScreen';
+import { JoinScreen } from '../screens/auth/JoinScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { StaffScreen } from '../screens/staff/StaffScreen';
+import { useSessionStore } from '../store/sessionStore';
+import { useTheme } from '../theme';
+import { toNavigationTheme } from '../theme/libraryThemes';
+import { linking } from './linking';
+import { RoleTabs } from './RoleTabs';
+import type { StackRoutes } from './routes';
+import { SignedInFrame } from './SignedInFrame';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+// Every screen draws its own header.
+const screenOptions = { headerShown: false };
+
+function SignedOutStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={screenOptions}>
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="CreateShop" component={CreateShopScreen} />
+      <Stack.Screen name="Join" component={JoinScreen} />
+    </Stack.Navigator>
+  );
+}
+
+function SignedInStack(): ReactElement {
+  const { role } = useIdentity().staff;
+  return (
+    <Stack.Navigator screenOptions={screenOptions}>
+      <Stack.Screen name="Tabs" component={RoleTabs} />
+      {role === 'admin' && <Stack.Screen name="Staff" component={StaffScreen} />}
+    </Stack.Navigator>
+  );
+}
+
+export function RootNavigator(): ReactElement {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
+  const identity = useSessionStore((session) => session.identity);
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={navigationTheme}
+      documentTitle={{
+        formatter: (options) => [options?.title, t('appName')].filter(Boolean).join(' · '),
+      }}
+      onReady={hideSplash}
+    >
+      {identity ? (
+        <IdentityContext value={identity}>
+          <SignedInFrame>
+            <SignedInStack />
+          </SignedInFrame>
+        </IdentityContext>
+      ) : (
+        <SignedOutStack />
+      )}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,37 @@
+import { mdiCloudOffOutline } from '@mdi/js';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Banner } from '../components/common';
+import { useIdentityRefresh } from '../hooks/useIdentityRefresh';
+import { useIsOnline } from '../hooks/useIsOnline';
+
+/** What stands above every signed-in screen. */
+export function SignedInFrame({ children }: { children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const online = useIsOnline();
+  useIdentityRefresh();
+
+  // Whichever comes first keeps clear of the status bar: the banners, or else the screen.
+  const insets = useSafeAreaInsets();
+  const [hasBanner, setHasBanner] = useState(false);
+  const screenInsets = useMemo(
+    () => (hasBanner ? { ...insets, top: 0 } : insets),
+    [hasBanner, insets],
+  );
+
+  return (
+    <>
+      <View
+        style={hasBanner && { marginTop: insets.top }}
+        onLayout={({ nativeEvent }) => setHasBanner(nativeEvent.layout.height > 0)}
+      >
+        {!online && (
+          <Banner strip accent="amber" icon={mdiCloudOffOutline} message={t('offline')} />
+        )}
+      </View>
+      <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
+    </>
+  );
+}

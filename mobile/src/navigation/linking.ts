@@ -1,0 +1,19 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import type { StackRoutes } from './routes';
+
+/** Each screen's address, which makes reload and the browser's back button work. */
+export const linking: LinkingOptions<StackRoutes> = {
+  prefixes: ['servicetracking://'],
+  config: {
+    path: 'app',
+    // Lies under a screen that was opened by its address, so that Back leads somewhere.
+    initialRouteName: 'Tabs',
+    screens: {
+      SignIn: 'sign-in',
+      CreateShop: 'create-shop',
+      Join: 'join',
+      Tabs: { screens: { Map: 'map', Jobs: 'jobs', MyDay: 'my-day', Account: 'account' } },
+      Staff: 'staff',
+    },
+  },
+};

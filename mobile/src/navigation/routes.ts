@@ -1,0 +1,27 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Map: undefined;
+  Jobs: undefined;
+  MyDay: undefined;
+  Account: undefined;
+};
+
+export type StackRoutes = {
+  SignIn: undefined;
+  CreateShop: undefined;
+  Join: { code?: string } | undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Staff: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+// Gives `useNavigation` its types.
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackRoutes {}
+  }
+}

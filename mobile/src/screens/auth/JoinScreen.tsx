@@ -1,0 +1,39 @@
+import { mdiTicketConfirmationOutline } from '@mdi/js';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NewAccountFields } from '../../components/auth/accountFields';
+import { Banner, Button, FormField, Panel, Screen } from '../../components/common';
+import { useJoinForm } from '../../hooks/useAuthForms';
+import type { ScreenProps } from '../../navigation/routes';
+import { layout } from '../../theme';
+
+export function JoinScreen({ navigation, route }: ScreenProps<'Join'>): ReactElement {
+  const { t } = useTranslation('auth');
+  const form = useJoinForm(route.params?.code);
+  return (
+    <Screen
+      title={t('join.title')}
+      onBack={() => navigation.popTo('SignIn')}
+      maxWidth={layout.formWidth}
+    >
+      <Panel>
+        <FormField
+          control={form.control}
+          name="inviteCode"
+          label={t('fields.inviteCode')}
+          hint={t('fields.inviteCodeHint')}
+          icon={mdiTicketConfirmationOutline}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          {...form.thenFocus('displayName')}
+        />
+      </Panel>
+      <Panel>
+        <NewAccountFields form={form} />
+      </Panel>
+      {!!form.failure && <Banner accent="red" message={form.failure} />}
+      <Button label={t('join.submit')} busy={form.busy} onPress={form.submit} />
+    </Screen>
+  );
+}

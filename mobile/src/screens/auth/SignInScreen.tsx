@@ -1,0 +1,59 @@
+import { mdiStorefrontOutline, mdiTicketConfirmationOutline } from '@mdi/js';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { serverUrl } from '../../api/serverUrl';
+import { CredentialFields } from '../../components/auth/accountFields';
+import { Wordmark } from '../../components/auth/Wordmark';
+import { Banner, Button, ListRow, Panel, Screen, Section } from '../../components/common';
+import { useSignInForm } from '../../hooks/useAuthForms';
+import type { ScreenProps } from '../../navigation/routes';
+import { useSessionStore } from '../../store/sessionStore';
+import { layout, spacing } from '../../theme';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
+  const { t } = useTranslation('auth');
+  const form = useSignInForm();
+  const endReason = useSessionStore((session) => session.endReason);
+  return (
+    <Screen maxWidth={layout.formWidth} contentStyle={styles.centred}>
+      <Wordmark />
+      {!serverUrl && <Banner accent="red" message={t('signIn.noServer')} />}
+      {endReason && endReason !== 'signed_out' && (
+        <Banner accent="amber" message={t(`ended.${endReason}`)} />
+      )}
+      <Panel>
+        <CredentialFields form={form} />
+        {!!form.failure && <Banner accent="red" message={form.failure} />}
+        <Button
+          label={t('signIn.submit')}
+          busy={form.busy}
+          onPress={form.submit}
+          style={styles.submit}
+        />
+      </Panel>
+      <Section>
+        <ListRow
+          plain
+          icon={mdiTicketConfirmationOutline}
+          accent="green"
+          title={t('join.title')}
+          subtitle={t('join.offer')}
+          onPress={() => navigation.navigate('Join')}
+        />
+        <ListRow
+          plain
+          icon={mdiStorefrontOutline}
+          title={t('createShop.title')}
+          subtitle={t('createShop.offer')}
+          onPress={() => navigation.navigate('CreateShop')}
+        />
+      </Section>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: { justifyContent: 'center' },
+  submit: { marginTop: spacing.xs },
+});

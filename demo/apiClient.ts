@@ -55,10 +55,16 @@ export class ApiClient {
   private constructor(
     readonly baseUrl: string,
     public session: Session,
+    /** This person's clock, which the server compares with its own. */
+    private readonly now: () => number = Date.now,
   ) {}
 
-  static async createShop(baseUrl: string, request: CreateShopRequest): Promise<ApiClient> {
-    return new ApiClient(baseUrl, await send('POST', `${baseUrl}/auth/create-shop`, request));
+  static async createShop(
+    baseUrl: string,
+    request: CreateShopRequest,
+    now?: () => number,
+  ): Promise<ApiClient> {
+    return new ApiClient(baseUrl, await send('POST', `${baseUrl}/auth/create-shop`, request), now);
   }
 
   static async signIn(baseUrl: string, request: SignInRequest): Promise<ApiClient> {
@@ -94,16 +100,20 @@ export class ApiClient {
   async addStaff(role: Role, account: Omit<JoinRequest, 'inviteCode'>): Promise<ApiClient> {
     const { code } = await this.call<Invite>('POST', '/invites', { role });
     const request = { inviteCode: code, ...account };
-    return new ApiClient(this.baseUrl, await send('POST', `${this.baseUrl}/auth/join`, request));
+    return new ApiClient(
+      this.baseUrl,
+      await send('POST', `${this.baseUrl}/auth/join`, request),
+      this.now,
+    );
   }
 
-  startShift(startedAt: number = Date.now()): Promise<Shift> {
-    const body = { id: randomUUID(), startedAt: toIso(startedAt), sentAt: toIso(Date.now()) };
+  startShift(startedAt: number = this.now()): Promise<Shift> {
+    const body = { id: randomUUID(), startedAt: toIso(startedAt), sentAt: toIso(this.now()) };
     return this.call('POST', '/shifts', body);
   }
 
-  endShift(shiftId: string, endedAt: number = Date.now()): Promise<Shift> {
-    const body = { endedAt: toIso(endedAt), sentAt: toIso(Date.now()) };
+  endShift(shiftId: string, endedAt: number = this.now()): Promise<Shift> {
+    const body = { endedAt: toIso(endedAt), sentAt: toIso(this.now()) };
     return this.call('POST', `/shifts/${shiftId}/end`, body);
   }
 
@@ -113,7 +123,7 @@ export class ApiClient {
     const results: PingResult[] = [];
     for (;;) {
       const pings = waiting.splice(0, MAX_PINGS_PER_REQUEST);
-      const body = { shiftId, sentAt: toIso(Date.now()), pings, health };
+      const body = { shiftId, sentAt: toIso(this.now()), pings, health };
       const receipt = await this.call<PingReceipt>('POST', '/pings', body);
       results.push(...receipt.results);
       if (waiting.length === 0) return { results, shift: receipt.shift };

@@ -94,3 +94,6 @@ export const inviteSchema = z.object({
   expiresAt: instant,
 });
 export type Invite = z.infer<typeof inviteSchema>;
+
+export const staffListingSchema = staffSchema.extend({ email: z.string() });
+export type StaffListing = z.infer<typeof staffListingSchema>;

@@ -1,0 +1,85 @@
+import { subscribe } from 'node:diagnostics_channel';
+import type { FastifyInstance } from 'fastify';
+import { describe, expect, test } from 'vitest';
+import { routeCases } from './routeCases';
+import { EVERY_ROLE, type RouteCase, type Team } from './routeCases/routeCase';
+import type { TestClient } from './support/testClient';
+import { serverForFile } from './support/testServer';
+
+const WEB_APP_ROUTES = ['/', '/app', '/app/*', '/app/basemap.pmtiles', '/app/map-config.json'];
+const ANY_UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+
+const registered: string[] = [];
+subscribe('fastify.initialization', (message) => {
+  (message as { fastify: FastifyInstance }).fastify.addHook('onRoute', ({ method, url }) => {
+    if (method !== 'HEAD') registered.push(`${method} ${url}`);
+  });
+});
+const server = await serverForFile({ env: { BILLING: 'local' } });
+
+async function send(client: TestClient, name: string, routeCase: RouteCase, team: Team) {
+  const [method, pattern] = name.split(' ');
+  const { path = pattern, body } = (await routeCase.request?.(team)) ?? {};
+  if (!path.endsWith('/stream')) return client.call(method, path, body);
+
+  const stream = await client.openStream(path);
+  if (stream.status === 200)
+    await expect.poll(() => stream.events, { timeout: 20_000 }).not.toEqual([]);
+  stream.close();
+  return { status: stream.status, body: stream.events };
+}
+
+test('every registered route has a case, and every case a route', () => {
+  const expected = [...Object.keys(routeCases), ...WEB_APP_ROUTES.map((url) => `GET ${url}`)];
+  expect(registered.toSorted()).toEqual(expected.toSorted());
+});
+
+test('the OpenAPI document describes every route of the API', async () => {
+  const { paths } = await server.anyone.ok('GET', '/openapi.json');
+  const described = Object.entries<object>(paths).flatMap(([path, methods]) =>
+    Object.keys(methods).map(
+      (method) => `${method.toUpperCase()} ${path.replace(/{(\w+)}/g, ':$1')}`,
+    ),
+  );
+  expect(described.toSorted()).toEqual(Object.keys(routeCases).toSorted());
+  expect(paths['/pings'].post.requestBody.content['application/json'].schema.required).toEqual([
+    'shiftId',
+    'sentAt',
+    'pings',
+  ]);
+});
+
+describe.each(Object.entries(routeCases))('%s', (name, routeCase) => {
+  const { allowed, notTheirs, namesRecord } = routeCase;
+
+  test('signed out', async () => {
+    const { status } = await send(server.anyone, name, routeCase, await server.createTeam());
+    expect(allowed === 'public' ? [200, 204] : [401]).toContain(status);
+  });
+
+  test('as each role', async () => {
+    const team = await server.createTeam();
+    // The admin goes last, since some of these requests leave no shop behind.
+    for (const role of EVERY_ROLE.toReversed()) {
+      const { status, body } = await send(team[role], name, routeCase, team);
+      const refusal = notTheirs?.includes(role) ? 404 : 403;
+      const expected = allowed === 'public' || allowed.includes(role) ? [200, 204] : [refusal];
+      expect(expected, `${role}: ${JSON.stringify(body)}`).toContain(status);
+    }
+  });
+
+  if (allowed === 'public') return;
+
+  test('as another shop', async () => {
+    const [team, others] = await Promise.all([server.createTeam(), server.createTeam()]);
+    for (const role of allowed.toReversed()) {
+      const theirs = await send(others[role], name, routeCase, team);
+      expect(namesRecord ? [404] : [200, 204]).toContain(theirs.status);
+      if (namesRecord) continue;
+
+      const ours = await send(team[role], name, routeCase, team);
+      const ourIds = JSON.stringify(ours.body).match(ANY_UUID) ?? [];
+      for (const id of ourIds) expect(JSON.stringify(theirs.body)).not.toContain(id);
+    }
+  });
+});

@@ -1,0 +1,58 @@
+import { PASSWORD } from '../support/testClient';
+import { newShopRequest } from '../support/testServer';
+import { EVERY_ROLE, type RouteCases, type Team } from './routeCase';
+
+async function spareSession({ admin }: Team) {
+  const credentials = { email: admin.session.email, password: PASSWORD };
+  const { refreshToken } = await admin.ok('POST', '/auth/sign-in', credentials);
+  return { body: { refreshToken } };
+}
+
+const cases: RouteCases = {
+  'GET /health': { allowed: 'public' },
+  'GET /openapi.json': { allowed: 'public' },
+  'POST /auth/create-shop': {
+    allowed: 'public',
+    request: async () => ({ body: newShopRequest() }),
+  },
+  'POST /auth/sign-in': {
+    allowed: 'public',
+    request: async ({ admin }) => ({ body: { email: admin.session.email, password: PASSWORD } }),
+  },
+  'POST /auth/join': {
+    allowed: 'public',
+    async request({ admin }) {
+      const { code } = await admin.ok('POST', '/invites', { role: 'counter' });
+      const { email, password, displayName } = newShopRequest();
+      return { body: { inviteCode: code, email, password, displayName } };
+    },
+  },
+  'POST /auth/refresh': { allowed: 'public', request: spareSession },
+  'POST /auth/sign-out': { allowed: 'public', request: spareSession },
+  'GET /me': { allowed: EVERY_ROLE },
+  'GET /staff': { allowed: ['admin', 'counter'] },
+  'PATCH /staff/:id': {
+    allowed: ['admin'],
+    namesRecord: true,
+    request: async ({ counter }) => ({ path: `/staff/${counter.id}`, body: { role: 'counter' } }),
+  },
+  'DELETE /staff/:id': {
+    allowed: ['admin'],
+    namesRecord: true,
+    request: async ({ admin }) => ({ path: `/staff/${(await admin.addStaff('counter')).id}` }),
+  },
+  'POST /invites': { allowed: ['admin'], request: async () => ({ body: { role: 'technician' } }) },
+  'GET /invites': {
+    allowed: ['admin'],
+    request: ({ admin }) => admin.ok('POST', '/invites', { role: 'counter' }).then(() => ({})),
+  },
+  'DELETE /invites/:id': {
+    allowed: ['admin'],
+    namesRecord: true,
+    async request({ admin }) {
+      const { id } = await admin.ok('POST', '/invites', { role: 'counter' });
+      return { path: `/invites/${id}` };
+    },
+  },
+};
+export default cases;

@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import { PLACE } from '../support/testClient';
+import type { RouteCases } from './routeCase';
+
+const cases: RouteCases = {
+  'POST /shifts': {
+    allowed: ['technician'],
+    request: async ({ technician: { clock } }) => ({
+      body: { id: randomUUID(), startedAt: clock.iso(), sentAt: clock.iso() },
+    }),
+  },
+  'POST /shifts/:id/end': {
+    allowed: ['technician'],
+    notTheirs: ['admin', 'counter'],
+    namesRecord: true,
+    async request({ technician }) {
+      const { id, startedAt } = await technician.startShift();
+      return { path: `/shifts/${id}/end`, body: { endedAt: startedAt, sentAt: startedAt } };
+    },
+  },
+  'GET /shifts': {
+    allowed: ['admin', 'technician'],
+    async request({ technician }) {
+      await technician.startShift();
+      return { path: `/shifts?staffId=${technician.id}` };
+    },
+  },
+  'POST /pings': {
+    allowed: ['technician'],
+    notTheirs: ['admin', 'counter'],
+    namesRecord: true,
+    async request({ technician }) {
+      const { id: shiftId, startedAt: at } = await technician.startShift();
+      const pings = [{ id: randomUUID(), ...PLACE, accuracyM: 10, at }];
+      return { body: { shiftId, sentAt: at, pings, health: { batteryPercent: 80 } } };
+    },
+  },
+  'GET /staff/positions': { allowed: ['admin'] },
+  'GET /staff/positions/stream': { allowed: ['admin'] },
+};
+export default cases;

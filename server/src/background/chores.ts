@@ -1,0 +1,33 @@
+import { HOUR, MINUTE } from '@service-tracking/domain/common/time';
+import { deleteIdleSessions } from '../features/accounts/sessions';
+import type { Services } from '../features/services';
+import { closeForgottenShifts } from '../features/shifts/endShift';
+import { deleteOldPositions } from '../features/shifts/retention';
+import { deleteLapsedInvites } from '../features/staff/invites';
+import { deleteLapsedThrottles } from '../features/throttling/throttle';
+import type { Chore } from './scheduler';
+
+async function deleteWhatHasLapsed({ db, clock }: Services): Promise<void> {
+  await deleteIdleSessions(db, clock.now());
+  await deleteLapsedInvites(db, clock.now());
+  await deleteLapsedThrottles(db, clock.now());
+}
+
+/** Each is safe to run in several processes at once. */
+export const chores: Chore[] = [
+  {
+    name: 'close forgotten shifts',
+    everyMs: MINUTE,
+    run: ({ db, clock }) => closeForgottenShifts(db, clock.now()),
+  },
+  {
+    name: 'delete old positions',
+    everyMs: HOUR,
+    run: ({ db, clock }, stop) => deleteOldPositions(db, clock.now(), stop),
+  },
+  {
+    name: 'delete what has lapsed',
+    everyMs: HOUR,
+    run: deleteWhatHasLapsed,
+  },
+];

@@ -1,0 +1,55 @@
+import type { Role } from '@service-tracking/domain/accounts/schemas';
+import { SECOND } from '@service-tracking/domain/common/time';
+import { Failure, type Outcome } from '../../common/failure';
+import { inGroups } from '../../common/inGroups';
+import { preparedQuery } from '../../persistence/database';
+import { perServer, type Services } from '../services';
+import { tokensOf } from './tokens';
+
+/** Who is asking. Every query is limited to this shop. */
+export interface Caller {
+  sessionId: string;
+  staffId: string;
+  shopId: string;
+  role: Role;
+  tokenExpiresAt: number;
+}
+
+export const SIGNED_OUT = new Failure('unauthenticated', 'signed_out', 'Sign in to continue');
+export const REMOVED = new Failure('unauthenticated', 'removed', 'You were removed from this shop');
+export const WRONG_ROLE = new Failure('forbidden', 'wrong_role', 'Your role does not allow this');
+
+type SessionRow = Omit<Caller, 'tokenExpiresAt'> & { active: boolean };
+
+const selectSessions = preparedQuery<SessionRow>(
+  'select_sessions',
+  `select sessions.id as "sessionId", staff.id as "staffId", shop_id as "shopId", role, active
+   from sessions join staff on staff.id = sessions.staff_id
+   where sessions.id = any($1::uuid[])`,
+);
+
+const sessionFinder = perServer(({ db }) =>
+  inGroups(1000, async (ids: string[]) => {
+    const rows = await selectSessions(db, [...new Set(ids)]);
+    const byId = new Map(rows.map((row) => [row.sessionId, row]));
+    return ids.map((id) => byId.get(id));
+  }),
+);
+
+/** The token only names a session. Role and membership are read anew for each request. */
+export async function authenticate(services: Services, accessToken: string): Outcome<Caller> {
+  const claims = tokensOf(services).access.read(accessToken);
+  if (!claims || claims.exp * SECOND <= services.clock.now()) return SIGNED_OUT;
+  return callerOfSession(services, claims.sid, claims.exp * SECOND);
+}
+
+export async function callerOfSession(
+  services: Services,
+  sessionId: string,
+  tokenExpiresAt: number,
+): Outcome<Caller> {
+  const session = await sessionFinder(services)(sessionId);
+  if (!session) return SIGNED_OUT;
+  const { staffId, shopId, role, active } = session;
+  return active ? { sessionId, staffId, shopId, role, tokenExpiresAt } : REMOVED;
+}

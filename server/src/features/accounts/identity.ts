@@ -1,0 +1,28 @@
+import type { Identity } from '@service-tracking/domain/accounts/schemas';
+import { eq } from 'drizzle-orm';
+import type { Outcome } from '../../common/failure';
+import type { Db } from '../../persistence/database';
+import { shops, staff, users } from '../../persistence/schema';
+import { REMOVED } from './caller';
+
+export const staffColumns = {
+  id: staff.id,
+  shopId: staff.shopId,
+  role: staff.role,
+  displayName: staff.displayName,
+};
+
+export async function readIdentity(db: Db, staffId: string): Outcome<Identity> {
+  const { id, name, country, timeZone, currency } = shops;
+  const [identity] = await db
+    .select({
+      staff: staffColumns,
+      shop: { id, name, country, timeZone, currency },
+      email: users.email,
+    })
+    .from(staff)
+    .innerJoin(shops, eq(shops.id, staff.shopId))
+    .innerJoin(users, eq(users.id, staff.userId))
+    .where(eq(staff.id, staffId));
+  return identity ?? REMOVED;
+}

@@ -1,0 +1,98 @@
+import type {
+  CreateShopRequest,
+  JoinRequest,
+  Role,
+  Session,
+} from '@service-tracking/domain/accounts/schemas';
+import { HOUR } from '@service-tracking/domain/common/time';
+import { DEFAULT_SHOP_TEXTS } from '@service-tracking/domain/shops/defaultTexts';
+import { TRIAL_MS } from '@service-tracking/domain/shops/plan';
+import { Failure, fieldFailure, type Outcome } from '../../common/failure';
+import { inTransaction, onlyRow, type Db } from '../../persistence/database';
+import { shops, staff, users } from '../../persistence/schema';
+import { announce } from '../live/changes';
+import type { Services } from '../services';
+import { findInvite, useUpInvite } from '../staff/invites';
+import { limitGuesses } from '../throttling/guesses';
+import { spend, type Limit } from '../throttling/throttle';
+import { hashPassword } from './passwords';
+import { openSession } from './sessions';
+
+const NEW_SHOPS: Limit = {
+  name: 'new shops',
+  max: 30,
+  windowMs: HOUR,
+  message: 'Too many new shops from this address. Try again later',
+};
+
+const EMAIL_TAKEN = fieldFailure(
+  'conflict',
+  'email_taken',
+  'email',
+  'This e-mail already has an account',
+);
+
+interface NewMember {
+  shopId: string;
+  role: Role;
+  email: string;
+  displayName: string;
+  passwordHash: string;
+}
+
+async function admit(services: Services, tx: Db, member: NewMember): Outcome<Session> {
+  const { email, passwordHash, shopId, role, displayName } = member;
+  const [user] = await tx
+    .insert(users)
+    .values({ email, passwordHash })
+    .onConflictDoNothing()
+    .returning();
+  if (!user) return EMAIL_TAKEN;
+
+  const { id } = onlyRow(
+    await tx.insert(staff).values({ shopId, role, displayName, userId: user.id }).returning(),
+  );
+  await announce(tx, [{ kind: 'staff', shopId, id }]);
+  return openSession(services, tx, id);
+}
+
+export async function createShop(
+  services: Services,
+  request: CreateShopRequest,
+  address: string,
+): Outcome<Session> {
+  const now = services.clock.now();
+  const refusal = await spend(services.db, NEW_SHOPS, address, now);
+  if (refusal) return refusal;
+
+  const { shopName: name, country, currency, timeZone } = request;
+  const shop = { name, country, currency, timeZone, createdAt: now, trialEndsAt: now + TRIAL_MS };
+  const passwordHash = await hashPassword(request.password);
+  return inTransaction(services.db, async (tx) => {
+    const { id } = onlyRow(
+      await tx
+        .insert(shops)
+        .values({ ...shop, ...DEFAULT_SHOP_TEXTS })
+        .returning(),
+    );
+    return admit(services, tx, { ...request, passwordHash, shopId: id, role: 'admin' });
+  });
+}
+
+export async function joinShop(
+  services: Services,
+  request: JoinRequest,
+  address: string,
+): Outcome<Session> {
+  const invite = await limitGuesses(services, { address }, () =>
+    findInvite(services, request.inviteCode),
+  );
+  if (invite instanceof Failure) return invite;
+
+  const passwordHash = await hashPassword(request.password);
+  const member = { ...request, passwordHash, shopId: invite.shopId, role: invite.role };
+  return inTransaction(
+    services.db,
+    async (tx) => (await useUpInvite(tx, invite.id)) ?? admit(services, tx, member),
+  );
+}

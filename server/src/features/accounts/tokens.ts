@@ -1,0 +1,43 @@
+import { createSigner, createVerifier } from 'fast-jwt';
+import { perServer } from '../services';
+
+export interface AccessClaims {
+  sid: string;
+  /** Seconds since 1970. */
+  exp: number;
+}
+
+interface RefreshClaims {
+  sid: string;
+  gen: number;
+}
+
+interface TokenKind<Claims> {
+  sign: (claims: Claims) => string;
+  /** Null unless this server signed the token. Expiry is left to the caller, who has the clock. */
+  read: (token: string) => Claims | null;
+}
+
+function tokenKind<Claims extends object>(key: Buffer): TokenKind<Claims> {
+  const verify = createVerifier({
+    key,
+    algorithms: ['HS256'],
+    ignoreExpiration: true,
+    cache: true,
+  });
+  return {
+    sign: createSigner<Claims>({ key, algorithm: 'HS256', noTimestamp: true }),
+    read(token) {
+      try {
+        return verify(token) as Claims;
+      } catch {
+        return null;
+      }
+    },
+  };
+}
+
+export const tokensOf = perServer(({ keys }) => ({
+  access: tokenKind<AccessClaims>(keys.accessTokens),
+  refresh: tokenKind<RefreshClaims>(keys.refreshTokens),
+}));

@@ -1,0 +1,26 @@
+import { isNullIsland, type Point } from '@service-tracking/domain/geo/distance';
+import { and, eq } from 'drizzle-orm';
+import { fieldFailure, type Failure } from '../../common/failure';
+import type { Db } from '../../persistence/database';
+import { staff } from '../../persistence/schema';
+
+export function refusePoint(point: Point): Failure | null {
+  return isNullIsland(point)
+    ? fieldFailure('invalid', 'no_point', 'lat', 'Pick the place on the map: 0,0 is not an address')
+    : null;
+}
+
+export async function refuseAssignee(
+  db: Db,
+  shopId: string,
+  assigneeId: string,
+): Promise<Failure | null> {
+  const [member] = await db
+    .select({ role: staff.role })
+    .from(staff)
+    .where(and(eq(staff.shopId, shopId), eq(staff.id, assigneeId), eq(staff.active, true)));
+  if (!member) return fieldFailure('missing', 'not_found', 'assigneeId', 'No such technician');
+  return member.role === 'technician'
+    ? null
+    : fieldFailure('invalid', 'not_a_technician', 'assigneeId', 'Jobs go to technicians only');
+}

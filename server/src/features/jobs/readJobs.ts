@@ -1,0 +1,74 @@
+import { dayAround } from '@service-tracking/domain/common/calendar';
+import type { Page } from '@service-tracking/domain/common/fields';
+import { toIso } from '@service-tracking/domain/common/time';
+import type { Job, JobQuery } from '@service-tracking/domain/jobs/schemas';
+import { OPEN_JOB_STATUSES } from '@service-tracking/domain/jobs/status';
+import { and, eq, getTableColumns, gte, inArray, lt, not, or, type SQL } from 'drizzle-orm';
+import { Failure, type Outcome } from '../../common/failure';
+import { onlyRow, type Db } from '../../persistence/database';
+import { pageByTime } from '../../persistence/paging';
+import { jobs, shops, staff } from '../../persistence/schema';
+import type { Caller } from '../accounts/caller';
+import type { Services } from '../services';
+
+export const NO_SUCH_JOB = new Failure(
+  'missing',
+  'not_found',
+  'This job does not exist, or has been given to someone else',
+);
+
+const isOpen = inArray(jobs.status, OPEN_JOB_STATUSES);
+
+export function jobsVisibleTo({ shopId, staffId, role }: Caller): SQL | undefined {
+  return and(
+    eq(jobs.shopId, shopId),
+    role === 'technician' ? eq(jobs.assigneeId, staffId) : undefined,
+  );
+}
+
+async function selectJobs(
+  db: Db,
+  where: SQL | undefined,
+  orderBy: SQL[],
+  limit: number,
+): Promise<Job[]> {
+  const { shopId, ...columns } = getTableColumns(jobs);
+  const rows = await db
+    .select({ ...columns, assigneeName: staff.displayName })
+    .from(jobs)
+    .innerJoin(staff, eq(staff.id, jobs.assigneeId))
+    .where(where)
+    .orderBy(...orderBy)
+    .limit(limit);
+  return rows.map((row) => ({ ...row, scheduledAt: toIso(row.scheduledAt) }));
+}
+
+export async function readJob(db: Db, caller: Caller, id: string): Outcome<Job> {
+  const [job] = await selectJobs(db, and(jobsVisibleTo(caller), eq(jobs.id, id)), [], 1);
+  return job ?? NO_SUCH_JOB;
+}
+
+async function todayOrOverdue({ db, clock }: Services, shopId: string): Promise<SQL | undefined> {
+  const { timeZone } = onlyRow(
+    await db.select({ timeZone: shops.timeZone }).from(shops).where(eq(shops.id, shopId)),
+  );
+  const today = dayAround(clock.now(), timeZone);
+  return and(lt(jobs.scheduledAt, today.until), or(gte(jobs.scheduledAt, today.from), isOpen));
+}
+
+export async function listJobs(
+  services: Services,
+  caller: Caller,
+  query: JobQuery,
+): Promise<Page<Job>> {
+  const { view } = query;
+  const inView =
+    view === 'map'
+      ? await todayOrOverdue(services, caller.shopId)
+      : { all: undefined, open: isOpen, closed: not(isOpen) }[view];
+  const direction = view === 'map' || view === 'open' ? 'earliest first' : 'latest first';
+  const paging = pageByTime(jobs.scheduledAt, jobs.id, direction, query);
+  const where = and(jobsVisibleTo(caller), inView, paging.where);
+  const found = await selectJobs(services.db, where, paging.orderBy, paging.limit);
+  return paging.toPage(found, (job) => job.scheduledAt);
+}

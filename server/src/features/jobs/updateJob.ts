@@ -1,0 +1,77 @@
+import { toIso } from '@service-tracking/domain/common/time';
+import type { Job, UpdateJobRequest } from '@service-tracking/domain/jobs/schemas';
+import { canMoveJob, isJobOpen } from '@service-tracking/domain/jobs/status';
+import { and, eq } from 'drizzle-orm';
+import { Failure, type Outcome } from '../../common/failure';
+import { inTransaction } from '../../persistence/database';
+import { jobs } from '../../persistence/schema';
+import { WRONG_ROLE, type Caller } from '../accounts/caller';
+import { announce } from '../live/changes';
+import type { Services } from '../services';
+import { refuseAssignee, refusePoint } from './checkJob';
+import { jobsVisibleTo, NO_SUCH_JOB, readJob } from './readJobs';
+
+const JOB_CLOSED = new Failure('conflict', 'job_closed', 'This job is already done or cancelled');
+const MOVE_BACKWARD = new Failure('conflict', 'job_moved_on', 'This job is already further along');
+
+type JobRow = typeof jobs.$inferSelect;
+
+/** Leaves out what is already so, which makes a repeated request harmless. */
+function changesTo(job: JobRow, { scheduledAt, ...rest }: UpdateJobRequest): Partial<JobRow> {
+  const wanted = { ...rest, scheduledAt: scheduledAt ? Date.parse(scheduledAt) : undefined };
+  const differing = Object.entries(wanted).filter(
+    ([field, value]) => value !== undefined && value !== job[field as keyof JobRow],
+  );
+  return Object.fromEntries(differing);
+}
+
+function applyChanges(
+  job: JobRow,
+  { status, ...edits }: Partial<JobRow>,
+  now: string,
+): JobRow | Failure {
+  if (!isJobOpen(job.status)) return JOB_CLOSED;
+
+  const edited: JobRow = edits.assigneeId
+    ? { ...job, ...edits, status: 'assigned', movedAt: { assigned: now } }
+    : { ...job, ...edits };
+  if (!status || status === edited.status) return edited;
+  if (!canMoveJob(edited.status, status)) return MOVE_BACKWARD;
+  return { ...edited, status, movedAt: { ...edited.movedAt, [status]: now } };
+}
+
+function isTechnicianAllowed({ status, ...edits }: UpdateJobRequest): boolean {
+  return status !== 'cancelled' && Object.keys(edits).length === 0;
+}
+
+export function updateJob(
+  { db, clock }: Services,
+  caller: Caller,
+  id: string,
+  request: UpdateJobRequest,
+): Outcome<Job> {
+  const { shopId } = caller;
+  return inTransaction(db, async (tx) => {
+    const [job] = await tx
+      .select()
+      .from(jobs)
+      .where(and(jobsVisibleTo(caller), eq(jobs.id, id)))
+      .for('update');
+    if (!job) return NO_SUCH_JOB;
+    if (caller.role === 'technician' && !isTechnicianAllowed(request)) return WRONG_ROLE;
+
+    const changes = changesTo(job, request);
+    if (Object.keys(changes).length === 0) return readJob(tx, caller, id);
+
+    const updated = applyChanges(job, changes, toIso(clock.now()));
+    if (updated instanceof Failure) return updated;
+    const refusal =
+      refusePoint(updated) ??
+      (changes.assigneeId && (await refuseAssignee(tx, shopId, changes.assigneeId)));
+    if (refusal) return refusal;
+
+    await tx.update(jobs).set(updated).where(eq(jobs.id, id));
+    await announce(tx, [{ kind: 'job', shopId, id }]);
+    return readJob(tx, caller, id);
+  });
+}

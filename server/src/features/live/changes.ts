@@ -1,0 +1,43 @@
+import { preparedQuery, type Db } from '../../persistence/database';
+
+export const CHANGES_CHANNEL = 'changes';
+
+/** Says only what changed. A process whose watchers care reads the rest. */
+export interface Change {
+  /**
+   * - `technician`: that person's shift, position or health
+   * - `staff`: that person joined, left or has another role
+   * - `session`: that session ended
+   * - `job`: that job was made or edited
+   */
+  kind: 'technician' | 'staff' | 'session' | 'job';
+  shopId: string;
+  id: string;
+}
+
+/** A NOTIFY holds 8,000 bytes, and a change takes at most 85. */
+const CHANGES_PER_PAYLOAD = 90;
+
+const notify = preparedQuery(
+  'notify_changes',
+  `select pg_notify('${CHANGES_CHANNEL}', payload) from unnest($1::text[]) as payload`,
+);
+
+export function encodeChanges(changes: readonly Change[]): string[] {
+  const lines = changes.map(({ kind, shopId, id }) => `${kind} ${shopId} ${id}`);
+  const payloads: string[] = [];
+  while (lines.length > 0) payloads.push(lines.splice(0, CHANGES_PER_PAYLOAD).join('\n'));
+  return payloads;
+}
+
+export function decodeChanges(payload: string): Change[] {
+  return payload.split('\n').map((line) => {
+    const [kind, shopId, id] = line.split(' ') as [Change['kind'], string, string];
+    return { kind, shopId, id };
+  });
+}
+
+/** Reaches every server process when the transaction commits, and none if it does not. */
+export async function announce(tx: Db, changes: readonly Change[]): Promise<void> {
+  await notify(tx, encodeChanges(changes));
+}

@@ -1,0 +1,99 @@
+import type { StreamEvents } from '@service-tracking/domain/positions/schemas';
+import type { Caller } from '../accounts/caller';
+import { readPositions, readTechnicians } from '../positions/positions';
+import type { Services } from '../services';
+import type { Change } from './changes';
+
+export interface Watcher {
+  caller: Caller;
+  /** Everyone hears of jobs. Only the Staff map gets positions. */
+  wantsPositions: boolean;
+  send: (event: keyof StreamEvents, json: string) => void;
+  close: () => void;
+}
+
+export function broadcast<Event extends keyof StreamEvents>(
+  watchers: Iterable<Watcher>,
+  event: Event,
+  data: StreamEvents[Event],
+): void {
+  const json = JSON.stringify(data);
+  for (const watcher of watchers) watcher.send(event, json);
+}
+
+/**
+ * Keeps one shop's watchers up to date. It reads once for all of them, and one read at a time, so
+ * an older row never follows a newer one.
+ */
+export class ShopFeed {
+  readonly watchers = new Set<Watcher>();
+  private readonly needSnapshot = new Set<Watcher>();
+  private readonly changedStaffIds = new Set<string>();
+  private isReading = false;
+
+  constructor(
+    private readonly services: Services,
+    private readonly shopId: string,
+  ) {}
+
+  add(watcher: Watcher): void {
+    this.watchers.add(watcher);
+    if (watcher.wantsPositions) this.needSnapshot.add(watcher);
+  }
+
+  remove(watcher: Watcher): void {
+    this.watchers.delete(watcher);
+    this.needSnapshot.delete(watcher);
+  }
+
+  note({ kind, id }: Change): void {
+    if (kind === 'technician') this.changedStaffIds.add(id);
+    else if (kind === 'job') broadcast(this.watchers, 'job', { id });
+    else {
+      for (const watcher of this.watchers) {
+        // One who is still allowed connects again, and is checked on the way in.
+        if (id === watcher.caller.staffId || id === watcher.caller.sessionId) watcher.close();
+        else if (kind === 'staff' && watcher.wantsPositions) this.needSnapshot.add(watcher);
+      }
+    }
+  }
+
+  async catchUp(): Promise<void> {
+    if (this.isReading) return;
+    this.isReading = true;
+    try {
+      while (this.needSnapshot.size > 0 || this.changedStaffIds.size > 0) {
+        await this.sendSnapshot();
+        await this.sendChangedRows();
+      }
+    } catch (err) {
+      this.services.log.warn({ err }, 'Cannot read positions for a stream');
+      for (const watcher of this.watchers) watcher.close();
+    } finally {
+      this.isReading = false;
+    }
+  }
+
+  private async sendSnapshot(): Promise<void> {
+    const watchers = takeAll(this.needSnapshot);
+    if (watchers.length === 0) return;
+    broadcast(watchers, 'snapshot', await readPositions(this.services, this.shopId));
+  }
+
+  private async sendChangedRows(): Promise<void> {
+    const staffIds = takeAll(this.changedStaffIds);
+    const watchers = [...this.watchers].filter(
+      (watcher) => watcher.wantsPositions && !this.needSnapshot.has(watcher),
+    );
+    if (staffIds.length === 0 || watchers.length === 0) return;
+    for (const row of await readTechnicians(this.services, this.shopId, staffIds)) {
+      broadcast(watchers, 'technician', row);
+    }
+  }
+}
+
+function takeAll<Item>(set: Set<Item>): Item[] {
+  const items = [...set];
+  set.clear();
+  return items;
+}

@@ -1,0 +1,28 @@
+import type { Fix } from '@service-tracking/domain/pings/fix';
+import { advanceMarker } from '@service-tracking/domain/positions/marker';
+import { and, eq, type SQL } from 'drizzle-orm';
+import { preparedQuery, type Db } from '../../persistence/database';
+import { pings, shifts } from '../../persistence/schema';
+
+const selectFixes = preparedQuery<Fix>(
+  'select_fixes',
+  `select lat, lng, accuracy_m as "accuracyM", round(date_part('epoch', at) * 1000) as at
+   from pings where shift_id = $1`,
+);
+
+/** Every stored fix of a shift, earliest first. */
+export async function readFixes(db: Db, shiftId: string): Promise<Fix[]> {
+  return (await selectFixes(db, shiftId)).sort((a, b) => a.at - b.at);
+}
+
+/** The marker holds copies of fixes, so it is worked out again from those that remain. */
+export async function deletePings(tx: Db, shiftId: string, which: SQL): Promise<void> {
+  const { rowCount } = await tx.delete(pings).where(and(eq(pings.shiftId, shiftId), which));
+  if (!rowCount) return;
+
+  const fixes = await readFixes(tx, shiftId);
+  await tx
+    .update(shifts)
+    .set({ pingCount: fixes.length, marker: advanceMarker(null, fixes) })
+    .where(eq(shifts.id, shiftId));
+}

@@ -1,0 +1,81 @@
+import { toIso } from '@service-tracking/domain/common/time';
+import type { MarkerState } from '@service-tracking/domain/positions/marker';
+import type { Positions, Technician } from '@service-tracking/domain/positions/schemas';
+import { MAX_SHIFT_MS, RETENTION_MS } from '@service-tracking/domain/shifts/limits';
+import { preparedQuery } from '../../persistence/database';
+import type { Services } from '../services';
+import { toShift } from '../shifts/shiftRows';
+
+interface TechnicianRow extends Pick<
+  Technician,
+  'staffId' | 'displayName' | 'health' | 'revision'
+> {
+  shiftId: string | null;
+  startedAt: number;
+  marker: MarkerState | null;
+}
+
+const selectTechnicians = (filter: string): string => `
+  select staff.id as "staffId", display_name as "displayName",
+    coalesce(revision, 0)::float8 as revision,
+    open.id as "shiftId", round(date_part('epoch', open.started_at) * 1000) as "startedAt", open.health,
+    coalesce(open.marker, (
+      select marker from shifts
+      where shifts.staff_id = staff.id and marker is not null
+      order by started_at desc limit 1
+    )) as marker
+  from staff
+  left join technician_locks on technician_locks.staff_id = staff.id
+  left join shifts as open on open.staff_id = staff.id and open.ended_at is null
+  where staff.shop_id = $1 and role = 'technician' and active ${filter}`;
+
+const selectAll = preparedQuery<TechnicianRow>(
+  'select_all_technicians',
+  selectTechnicians('order by display_name, staff.id'),
+);
+const selectSome = preparedQuery<TechnicianRow>(
+  'select_some_technicians',
+  selectTechnicians('and staff.id = any($2::uuid[])'),
+);
+
+function toPlace(
+  marker: MarkerState | null,
+  now: number,
+): Pick<Technician, 'position' | 'stillSince'> {
+  if (!marker || marker.fix.at < now - RETENTION_MS) return { position: null, stillSince: null };
+  const { lat, lng, accuracyM, at } = marker.fix;
+  return {
+    position: { lat, lng, accuracyM, at: toIso(at) },
+    stillSince: marker.stillSince === null ? null : toIso(marker.stillSince),
+  };
+}
+
+function toTechnician(row: TechnicianRow, now: number): Technician {
+  const { staffId, displayName, revision, shiftId, startedAt } = row;
+  const isOnShift = shiftId !== null && now < startedAt + MAX_SHIFT_MS;
+  return {
+    staffId,
+    displayName,
+    shift: isOnShift
+      ? toShift({ id: shiftId, staffId, startedAt, endedAt: null, endReason: null }, now)
+      : null,
+    ...toPlace(row.marker, now),
+    health: isOnShift ? row.health : null,
+    revision,
+  };
+}
+
+export async function readPositions({ db, clock }: Services, shopId: string): Promise<Positions> {
+  const rows = await selectAll(db, shopId);
+  const now = clock.now();
+  return { serverTime: toIso(now), technicians: rows.map((row) => toTechnician(row, now)) };
+}
+
+export async function readTechnicians(
+  { db, clock }: Services,
+  shopId: string,
+  staffIds: string[],
+): Promise<Technician[]> {
+  const rows = await selectSome(db, shopId, staffIds);
+  return rows.map((row) => toTechnician(row, clock.now()));
+}

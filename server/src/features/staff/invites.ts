@@ -1,0 +1,74 @@
+import type { Invite, Role } from '@service-tracking/domain/accounts/schemas';
+import type { Page } from '@service-tracking/domain/common/fields';
+import { DAY, toIso } from '@service-tracking/domain/common/time';
+import { and, desc, eq, gt, lte } from 'drizzle-orm';
+import { fieldFailure, notFound, type Failure, type Outcome } from '../../common/failure';
+import { randomCode } from '../../common/randomCode';
+import { onlyRow, type Db } from '../../persistence/database';
+import { invites } from '../../persistence/schema';
+import type { Caller } from '../accounts/caller';
+import type { Services } from '../services';
+
+const INVITE_MS = 7 * DAY;
+const CODE_LENGTH = 10;
+
+const INVALID_INVITE = fieldFailure(
+  'invalid',
+  'invalid_invite',
+  'inviteCode',
+  'This code is wrong, used or out of date. Ask your admin for a new one',
+);
+
+type InviteRow = typeof invites.$inferSelect;
+
+function toInvite({ id, code, role, expiresAt }: InviteRow): Invite {
+  return { id, code, role, expiresAt: toIso(expiresAt) };
+}
+
+export async function createInvite(
+  { db, clock }: Services,
+  { shopId }: Caller,
+  role: Role,
+): Promise<Invite> {
+  const values = {
+    shopId,
+    role,
+    code: randomCode(CODE_LENGTH),
+    expiresAt: clock.now() + INVITE_MS,
+  };
+  return toInvite(onlyRow(await db.insert(invites).values(values).returning()));
+}
+
+export async function listInvites({ db, clock }: Services, caller: Caller): Promise<Page<Invite>> {
+  const rows = await db
+    .select()
+    .from(invites)
+    .where(and(eq(invites.shopId, caller.shopId), gt(invites.expiresAt, clock.now())))
+    .orderBy(desc(invites.expiresAt));
+  return { items: rows.map(toInvite), nextCursor: null };
+}
+
+export async function revokeInvite({ db }: Services, caller: Caller, id: string): Outcome<void> {
+  const { rowCount } = await db
+    .delete(invites)
+    .where(and(eq(invites.shopId, caller.shopId), eq(invites.id, id)));
+  return rowCount ? undefined : notFound('invite');
+}
+
+export async function findInvite({ db, clock }: Services, code: string): Outcome<InviteRow> {
+  const [invite] = await db
+    .select()
+    .from(invites)
+    .where(and(eq(invites.code, code), gt(invites.expiresAt, clock.now())));
+  return invite ?? INVALID_INVITE;
+}
+
+/** Of two people who use one invite at once, the second is refused here. */
+export async function useUpInvite(tx: Db, id: string): Promise<Failure | null> {
+  const { rowCount } = await tx.delete(invites).where(eq(invites.id, id));
+  return rowCount ? null : INVALID_INVITE;
+}
+
+export async function deleteLapsedInvites(db: Db, now: number): Promise<void> {
+  await db.delete(invites).where(lte(invites.expiresAt, now));
+}

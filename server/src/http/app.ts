@@ -1,0 +1,70 @@
+import swagger from '@fastify/swagger';
+import { SECOND } from '@service-tracking/domain/common/time';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import { notFound } from '../common/failure';
+import type { LiveUpdates } from '../features/live/liveUpdates';
+import type { Services } from '../features/services';
+import { handleError, MAX_BODY_BYTES, sendFailure } from './failures';
+import { mountRoute } from './mountRoute';
+import { routes } from './routes';
+import { webApp } from './webApp';
+
+export async function buildApp(
+  services: Services,
+  live: LiveUpdates,
+  webDir: string,
+): Promise<FastifyInstance> {
+  const log: FastifyBaseLogger = services.log;
+  const app = Fastify({
+    loggerInstance: log,
+    // Fastify's own lines hold the URL, and with it coordinates, searches and tracking numbers.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: 60 * SECOND,
+    trustProxy: services.settings.TRUSTED_PROXIES ?? false,
+    frameworkErrors: handleError,
+  });
+
+  app.setValidatorCompiler(validatorCompiler);
+  // Handlers are typed by their reply schemas, so replies are not checked a second time.
+  app.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler((_, reply) => sendFailure(reply, notFound('route')));
+  app.decorateRequest('caller', null);
+  acceptEmptyJsonBodies(app);
+
+  app.addHook('onResponse', ({ method, routeOptions }, { statusCode, elapsedTime }, done) => {
+    const entry = {
+      method,
+      route: routeOptions.url,
+      status: statusCode,
+      ms: Math.round(elapsedTime),
+    };
+    log[statusCode >= 400 ? 'info' : 'debug'](entry, 'Request');
+    done();
+  });
+
+  await app.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Service Tracking', version: '1' },
+      components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } } },
+    },
+  });
+  for (const route of routes) mountRoute(app, route, services, live);
+  await app.register(webApp, { webDir, basemapFile: services.settings.BASEMAP_FILE });
+  return app;
+}
+
+/** Many clients name JSON on every request, also on a DELETE that has no body. */
+function acceptEmptyJsonBodies(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, done) =>
+      text === '' ? done(null, undefined) : void parseJson(request, text, done),
+  );
+}

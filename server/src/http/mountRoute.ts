@@ -1,0 +1,83 @@
+import { errorSchema } from '@service-tracking/domain/common/errors';
+import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
+import { z } from 'zod';
+import { Failure, type Outcome } from '../common/failure';
+import { authenticate, SIGNED_OUT, WRONG_ROLE, type Caller } from '../features/accounts/caller';
+import type { LiveUpdates } from '../features/live/liveUpdates';
+import type { Services } from '../features/services';
+import { sendFailure } from './failures';
+import type { Access, Route } from './route';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller: Caller | null;
+  }
+}
+
+async function admit(
+  services: Services,
+  access: Access,
+  request: FastifyRequest,
+): Outcome<Caller | null> {
+  if (access === 'public') return null;
+  const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  const caller = token ? await authenticate(services, token) : SIGNED_OUT;
+  return caller instanceof Failure || access.includes(caller.role) ? caller : WRONG_ROLE;
+}
+
+function successOf({ reply, streams }: Route): object {
+  if (streams) return { 200: { content: { 'text/event-stream': { schema: z.string() } } } };
+  return reply ? { 200: reply } : { 204: z.undefined().describe('Done') };
+}
+
+function schemaOf(route: Route): FastifySchema {
+  const { summary, access, params, query, body } = route;
+  return {
+    summary,
+    description: access === 'public' ? 'Needs no sign-in.' : `For: ${access.join(', ')}.`,
+    security: access === 'public' ? [] : [{ accessToken: [] }],
+    ...(params && { params }),
+    ...(query && { querystring: query }),
+    ...(body && { body }),
+    response: { ...successOf(route), default: errorSchema },
+  };
+}
+
+export function mountRoute(
+  app: FastifyInstance,
+  route: Route,
+  services: Services,
+  live: LiveUpdates,
+): void {
+  app.route({
+    method: route.method,
+    url: route.url,
+    schema: schemaOf(route),
+    exposeHeadRoute: !route.streams,
+
+    // Before the body is read, so that a stranger's is never parsed.
+    async onRequest(request, reply) {
+      reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
+      const caller = await admit(services, route.access, request);
+      if (caller instanceof Failure) return sendFailure(reply, caller);
+      request.caller = caller;
+    },
+
+    async handler(request, reply) {
+      const { caller, params, query, body } = request;
+      const result = await route.handle({
+        services,
+        live,
+        caller,
+        params,
+        query,
+        body,
+        request,
+        reply,
+      });
+      if (result instanceof Failure) return sendFailure(reply, result);
+      if (route.streams) return reply;
+      return reply.code(route.reply ? 200 : 204).send(result);
+    },
+  });
+}

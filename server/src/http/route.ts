@@ -1,0 +1,52 @@
+import type { Role } from '@service-tracking/domain/accounts/schemas';
+import type { FastifyReply, FastifyRequest, HTTPMethods } from 'fastify';
+import type { z } from 'zod';
+import type { Failure } from '../common/failure';
+import type { Caller } from '../features/accounts/caller';
+import type { LiveUpdates } from '../features/live/liveUpdates';
+import type { Services } from '../features/services';
+
+/** Who may call a route. Anyone who is not named is refused. */
+export type Access = 'public' | readonly Role[];
+
+export interface RouteInput<
+  Who = Caller | null,
+  Params = unknown,
+  Query = unknown,
+  Body = unknown,
+> {
+  services: Services;
+  live: LiveUpdates;
+  caller: Who;
+  params: Params;
+  query: Query;
+  body: Body;
+  request: FastifyRequest;
+  reply: FastifyReply;
+}
+
+interface RouteDefinition<Allowed extends Access, Params, Query, Body, Reply> {
+  method: HTTPMethods;
+  url: string;
+  summary: string;
+  access: Allowed;
+  params?: z.ZodType<Params>;
+  query?: z.ZodType<Query>;
+  body?: z.ZodType<Body>;
+  /** Without one, success is 204. */
+  reply?: z.ZodType<Reply>;
+  /** The reply is server-sent events, which the handler starts with `streamEvents`. */
+  streams?: true;
+  handle: (
+    input: RouteInput<Allowed extends 'public' ? null : Caller, Params, Query, Body>,
+  ) => Promise<NoInfer<Reply> | Failure>;
+}
+
+export type Route = RouteDefinition<Access, unknown, unknown, unknown, unknown>;
+
+/** Gives the handler the types of its route's schemas, and a caller unless the route is public. */
+export function route<Allowed extends Access, Params, Query, Body, Reply = void>(
+  definition: RouteDefinition<Allowed, Params, Query, Body, Reply>,
+): Route {
+  return definition as Route;
+}

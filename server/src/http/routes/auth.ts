@@ -1,0 +1,69 @@
+import {
+  createShopSchema,
+  identitySchema,
+  joinSchema,
+  refreshSchema,
+  ROLES,
+  sessionSchema,
+  signInSchema,
+} from '@service-tracking/domain/accounts/schemas';
+import { readIdentity } from '../../features/accounts/identity';
+import { closeSession, refreshSession } from '../../features/accounts/sessions';
+import { signIn } from '../../features/accounts/signIn';
+import { createShop, joinShop } from '../../features/accounts/signUp';
+import { route } from '../route';
+
+export const authRoutes = [
+  route({
+    method: 'POST',
+    url: '/auth/create-shop',
+    summary: 'Create a shop and become its admin',
+    access: 'public',
+    body: createShopSchema,
+    reply: sessionSchema,
+    handle: ({ services, body, request }) => createShop(services, body, request.ip),
+  }),
+  route({
+    method: 'POST',
+    url: '/auth/sign-in',
+    summary: 'Sign in',
+    access: 'public',
+    body: signInSchema,
+    reply: sessionSchema,
+    handle: ({ services, body, request }) => signIn(services, body, request.ip),
+  }),
+  route({
+    method: 'POST',
+    url: '/auth/join',
+    summary: 'Join a shop with an invite code',
+    access: 'public',
+    body: joinSchema,
+    reply: sessionSchema,
+    handle: ({ services, body, request }) => joinShop(services, body, request.ip),
+  }),
+  route({
+    method: 'POST',
+    url: '/auth/refresh',
+    summary: 'Trade a refresh token for a new pair of tokens',
+    access: 'public',
+    body: refreshSchema,
+    reply: sessionSchema,
+    handle: ({ services, body }) => refreshSession(services, body.refreshToken),
+  }),
+  route({
+    method: 'POST',
+    url: '/auth/sign-out',
+    summary: 'End the session that the refresh token belongs to',
+    access: 'public',
+    body: refreshSchema,
+    handle: ({ services, body }) => closeSession(services, body.refreshToken),
+  }),
+  route({
+    method: 'GET',
+    url: '/me',
+    summary: "The caller's staff record and shop",
+    access: ROLES,
+    reply: identitySchema,
+    handle: ({ services, caller }) => readIdentity(services.db, caller.staffId),
+  }),
+];

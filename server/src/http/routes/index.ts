@@ -1,0 +1,16 @@
+import type { Route } from '../route';
+import { authRoutes } from './auth';
+import { jobRoutes } from './jobs';
+import { positionRoutes } from './positions';
+import { shiftRoutes } from './shifts';
+import { staffRoutes } from './staff';
+import { systemRoutes } from './system';
+
+export const routes: Route[] = [
+  ...systemRoutes,
+  ...authRoutes,
+  ...staffRoutes,
+  ...shiftRoutes,
+  ...positionRoutes,
+  ...jobRoutes,
+];

@@ -1,0 +1,57 @@
+import { ROLES } from '@service-tracking/domain/accounts/schemas';
+import { idParams, pageOf } from '@service-tracking/domain/common/fields';
+import { pingReceiptSchema, pingUploadSchema } from '@service-tracking/domain/pings/schemas';
+import {
+  endShiftSchema,
+  shiftQuerySchema,
+  shiftSchema,
+  startShiftSchema,
+} from '@service-tracking/domain/shifts/schemas';
+import { receivePings } from '../../features/pings/receivePings';
+import { endShift } from '../../features/shifts/endShift';
+import { listShifts } from '../../features/shifts/listShifts';
+import { startShift } from '../../features/shifts/startShift';
+import { route } from '../route';
+
+/** Someone who was a technician until just now may still have an end and pings to send. */
+const OWNER_OF_THE_SHIFT = ROLES;
+
+export const shiftRoutes = [
+  route({
+    method: 'POST',
+    url: '/shifts',
+    summary: 'Start a shift',
+    access: ['technician'],
+    body: startShiftSchema,
+    reply: shiftSchema,
+    handle: ({ services, caller, body }) => startShift(services, caller, body),
+  }),
+  route({
+    method: 'POST',
+    url: '/shifts/:id/end',
+    summary: "End one's own shift, and delete its pings from after the end",
+    access: OWNER_OF_THE_SHIFT,
+    params: idParams,
+    body: endShiftSchema,
+    reply: shiftSchema,
+    handle: ({ services, caller, params, body }) => endShift(services, caller, params.id, body),
+  }),
+  route({
+    method: 'GET',
+    url: '/shifts',
+    summary: "The shifts of the last 30 days: the shop's for an admin, one's own for a technician",
+    access: ['admin', 'technician'],
+    query: shiftQuerySchema,
+    reply: pageOf(shiftSchema),
+    handle: ({ services, caller, query }) => listShifts(services, caller, query),
+  }),
+  route({
+    method: 'POST',
+    url: '/pings',
+    summary: "Store pings of one's own shift. The reply comes once they are on disk",
+    access: OWNER_OF_THE_SHIFT,
+    body: pingUploadSchema,
+    reply: pingReceiptSchema,
+    handle: ({ services, caller, body }) => receivePings(services, caller, body),
+  }),
+];

@@ -1,0 +1,25 @@
+import { sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { route } from '../route';
+
+export const systemRoutes = [
+  route({
+    method: 'GET',
+    url: '/health',
+    summary: 'Succeeds while the database answers',
+    access: 'public',
+    reply: z.object({ status: z.literal('ok') }),
+    async handle({ services }) {
+      await services.db.execute(sql`select 1`);
+      return { status: 'ok' as const };
+    },
+  }),
+  route({
+    method: 'GET',
+    url: '/openapi.json',
+    summary: 'This document',
+    access: 'public',
+    reply: z.unknown(),
+    handle: async ({ request }) => request.server.swagger(),
+  }),
+];

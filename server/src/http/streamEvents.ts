@@ -1,0 +1,44 @@
+import type { Failure } from '../common/failure';
+import type { Caller } from '../features/accounts/caller';
+import type { Watcher } from '../features/live/shopFeed';
+import type { RouteInput } from './route';
+
+/** A watcher this far behind has stopped reading. It gets a fresh snapshot when it comes back. */
+export const MAX_UNSENT_BYTES = 1024 * 1024;
+
+/** Turns the reply into a stream of server-sent events, unless the caller may not have another. */
+export async function streamEvents(
+  { live, caller, reply }: RouteInput<Caller>,
+  { wantsPositions }: Pick<Watcher, 'wantsPositions'>,
+): Promise<Failure | undefined> {
+  const refusal = live.refusalFor(caller);
+  if (refusal) return refusal;
+
+  const response = reply.hijack().raw;
+  // The client may have left while it was being authenticated, and no 'close' would follow.
+  if (response.destroyed) return;
+  response.writeHead(200, {
+    'content-type': 'text/event-stream; charset=utf-8',
+    'cache-control': 'no-store',
+    connection: 'close',
+    // Tells nginx not to hold events back.
+    'x-accel-buffering': 'no',
+  });
+
+  const watcher: Watcher = {
+    caller,
+    wantsPositions,
+    send(event, json) {
+      if (response.writableEnded) return;
+      if (response.writableLength > MAX_UNSENT_BYTES) watcher.close();
+      else response.write(`event: ${event}\ndata: ${json}\n\n`);
+    },
+    close() {
+      live.remove(watcher);
+      if (response.writableNeedDrain) response.destroy();
+      else response.end();
+    },
+  };
+  response.on('close', () => live.remove(watcher));
+  live.add(watcher);
+}

@@ -1,0 +1,25 @@
+import { once } from 'node:events';
+import { OperatorError } from './operatorError';
+import { startServer } from './server';
+import { readSettings, type Settings } from './settings';
+
+async function serve(settings: Settings): Promise<void> {
+  // The handlers stay, so that a second signal cannot cut the stop short.
+  const stopping = new AbortController();
+  for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, () => stopping.abort());
+  const stopRequested = once(stopping.signal, 'abort');
+
+  const { url, services, close } = await startServer({ settings });
+  services.log.info({ url }, `Ready: open ${url}/app/`);
+  await stopRequested;
+  await close();
+  services.log.info('Stopped');
+}
+
+try {
+  await serve(readSettings(process.env));
+} catch (error) {
+  if (!(error instanceof OperatorError)) throw error;
+  console.error(error.message);
+  process.exitCode = 1;
+}

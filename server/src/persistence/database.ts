@@ -1,0 +1,86 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pg, { type Pool, type PoolClient, type QueryResultRow } from 'pg';
+import { Failure } from '../common/failure';
+
+/** Runs queries, on the pool or inside a transaction. */
+export type Db = Omit<NodePgDatabase, 'transaction'> & { $client: Pool | PoolClient };
+
+/** The pool. Inside a transaction use only the `tx` given: the embedded pool holds one client. */
+export type Database = Omit<Db, '$client'> & { $client: Pool };
+
+export function queryThrough<Client extends Pool | PoolClient>(
+  client: Client,
+): NodePgDatabase & { $client: Client } {
+  return Object.assign(drizzle({ client, casing: 'snake_case' }), { $client: client });
+}
+
+/** Gives every database error the wrapper that Drizzle's have, so that one check knows them all. */
+function asQueryError(query: string): (cause: Error) => never {
+  return (cause) => {
+    throw new DrizzleQueryError(query, [], cause);
+  };
+}
+
+/** Plain SQL for the hot paths, which each connection plans only once. */
+export function preparedQuery<Row extends QueryResultRow>(
+  name: string,
+  text: string,
+): (db: Db, ...values: unknown[]) => Promise<Row[]> {
+  const wrap = asQueryError(name);
+  return (db, ...values) =>
+    db.$client.query<Row>({ name, text, values }).then(({ rows }) => rows, wrap);
+}
+
+const transactionOf = new WeakMap<PoolClient, Db>();
+
+function asTransaction(client: PoolClient): Db {
+  let tx = transactionOf.get(client);
+  if (!tx) {
+    // A connection lost between two queries fails the next one; unheard, it would end the process.
+    client.on('error', () => {});
+    tx = queryThrough(client);
+    transactionOf.set(client, tx);
+  }
+  return tx;
+}
+
+/** Commits unless `work` throws or returns a Failure. */
+export async function inTransaction<Result>(
+  database: Database,
+  work: (tx: Db) => Promise<Result>,
+): Promise<Result> {
+  const client = await database.$client.connect().catch(asQueryError('connect'));
+  const run = (command: string): Promise<unknown> =>
+    client.query(command).catch(asQueryError(command));
+  let isBroken = false;
+  try {
+    const tx = asTransaction(client);
+    await run('begin');
+    const result = await work(tx);
+    await run(result instanceof Failure ? 'rollback' : 'commit');
+    return result;
+  } catch (error) {
+    await run('rollback').catch(() => (isBroken = true));
+    throw error;
+  } finally {
+    client.release(isBroken);
+  }
+}
+
+/** SQLSTATE classes: connection, deadlock, out of resources, shutting down, disk, read-only. */
+const TEMPORARY_STATES = /^(08|40|53|57|58|25006)/;
+
+/** Whether the database is away or overloaded, so that the same request may work later. */
+export function isDatabaseUnavailable(error: unknown): boolean {
+  if (!(error instanceof DrizzleQueryError)) return false;
+  return (
+    !(error.cause instanceof pg.DatabaseError) || TEMPORARY_STATES.test(error.cause.code ?? '')
+  );
+}
+
+/** The row of a statement that always gives exactly one, such as an insert. */
+export function onlyRow<Row>([row]: Row[]): Row {
+  if (row === undefined) throw new Error('Expected a row');
+  return row;
+}

@@ -1,0 +1,15 @@
+import { boolean, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { time } from './columns';
+
+/** One row, about the server as a whole. */
+export const installation = pgTable('installation', {
+  singleton: boolean().primaryKey().default(true),
+  keyFingerprint: text().notNull(),
+});
+
+/** Counted here and not in memory, so that a limit holds across processes and restarts. */
+export const throttles = pgTable('throttles', {
+  key: text().primaryKey(),
+  count: integer().notNull(),
+  resetsAt: time().notNull(),
+});

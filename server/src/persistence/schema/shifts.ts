@@ -1,0 +1,68 @@
+import type { MarkerState } from '@service-tracking/domain/positions/marker';
+import type { Technician } from '@service-tracking/domain/positions/schemas';
+import { END_REASONS } from '@service-tracking/domain/shifts/schemas';
+import { isNull } from 'drizzle-orm';
+import {
+  bigint,
+  doublePrecision,
+  index,
+  integer,
+  json,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { staff, staffOfSameShop } from './accounts';
+import { time } from './columns';
+
+/** Every upload rewrites the last three columns, so none of them may be indexed. */
+export const shifts = pgTable(
+  'shifts',
+  {
+    id: uuid().primaryKey(),
+    shopId: uuid().notNull(),
+    staffId: uuid().notNull(),
+    startedAt: time().notNull(),
+    endedAt: time(),
+    endReason: text({ enum: END_REASONS }),
+    clockSkewMs: bigint({ mode: 'number' }).notNull(),
+    pingCount: integer().notNull().default(0),
+    marker: json().$type<MarkerState>(),
+    health: json().$type<Technician['health']>(),
+  },
+  (table) => [
+    staffOfSameShop('shifts_staff', table.shopId, table.staffId),
+    index('shifts_by_staff').on(table.staffId, table.startedAt),
+    uniqueIndex('one_open_shift').on(table.staffId).where(isNull(table.endedAt)),
+  ],
+);
+
+/**
+ * The one index finds both a duplicate and a trail, and keeps a shift's entries side by side. A
+ * foreign key would be checked for each row, so `deleteShifts` takes a shift's pings with it.
+ */
+export const pings = pgTable(
+  'pings',
+  {
+    shiftId: uuid().notNull(),
+    id: uuid().notNull(),
+    at: time().notNull(),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    accuracyM: doublePrecision(),
+  },
+  (table) => [primaryKey({ columns: [table.shiftId, table.id] })],
+);
+
+/** The row that is locked to change a technician's shifts or pings. */
+export const technicianLocks = pgTable('technician_locks', {
+  staffId: uuid()
+    .primaryKey()
+    .references(() => staff.id, { onDelete: 'cascade' }),
+  revision: bigint({ mode: 'number' }).notNull(),
+  /** The minute since 1970 that `uploads` counts. */
+  minute: integer().notNull(),
+  uploads: integer().notNull(),
+});

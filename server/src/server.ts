@@ -1,0 +1,72 @@
+import type { AddressInfo } from 'node:net';
+import { SECOND } from '@service-tracking/domain/common/time';
+import type { FastifyInstance } from 'fastify';
+import type { Logger } from 'pino';
+import { chores } from './background/chores';
+import { startChores } from './background/scheduler';
+import { systemClock, type Clock } from './common/clock';
+import { LiveUpdates } from './features/live/liveUpdates';
+import type { Services } from './features/services';
+import { buildApp } from './http/app';
+import { createLog } from './log';
+import { openServices } from './openServices';
+import { OperatorError } from './operatorError';
+import type { Settings } from './settings';
+import { WEB_DIR } from './webDir';
+
+/** How long requests in flight get to finish when the server stops. */
+const STOP_GRACE_MS = 5 * SECOND;
+
+export interface ServerOptions {
+  settings: Settings;
+  clock?: Clock;
+  log?: Logger;
+}
+
+export interface RunningServer {
+  url: string;
+  services: Services;
+  close: () => Promise<void>;
+}
+
+async function listen(app: FastifyInstance, { HOST, PORT }: Settings): Promise<string> {
+  await app.ready();
+  await app.listen({ host: HOST, port: PORT }).catch(({ code }: NodeJS.ErrnoException) => {
+    throw new OperatorError(
+      code === 'EADDRINUSE'
+        ? `Port ${PORT} is in use. Stop the program that holds it, or set PORT to another.`
+        : `Cannot listen on ${HOST} port ${PORT} (${code}). Check HOST and PORT.`,
+    );
+  });
+  const { port } = app.server.address() as AddressInfo;
+  return `http://${HOST.includes(':') ? `[${HOST}]` : HOST}:${port}`;
+}
+
+export async function startServer({
+  settings,
+  clock = systemClock,
+  log = createLog(settings.LOG_LEVEL),
+}: ServerOptions): Promise<RunningServer> {
+  const { services, connection } = await openServices(settings, clock, log);
+  const live = new LiveUpdates(services, connection);
+  const app = await buildApp(services, live, WEB_DIR);
+  let stopChores: (() => Promise<void>) | undefined;
+
+  async function close(): Promise<void> {
+    live.stop();
+    const cutOff = setTimeout(() => app.server.closeAllConnections(), STOP_GRACE_MS);
+    await Promise.all([app.close(), stopChores?.()]);
+    clearTimeout(cutOff);
+    await connection.close();
+  }
+
+  try {
+    await live.start();
+    const url = await listen(app, settings);
+    stopChores = startChores(services, chores);
+    return { url, services, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

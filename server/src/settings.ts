@@ -1,0 +1,66 @@
+import { statSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { z } from 'zod';
+import { OperatorError } from './operatorError';
+
+const wholeNumber = (min: number, max: number): z.ZodCoercedNumber => {
+  const rule = `a whole number from ${min} to ${max}`;
+  return z.coerce.number(rule).int(rule).min(min, rule).max(max, rule);
+};
+
+const oneOf = <const Options extends readonly [string, ...string[]]>(
+  ...options: Options
+): z.ZodType<Options[number], string> =>
+  z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(options, `one of: ${options.join(', ')}`) as z.ZodType<Options[number], string>);
+
+const path = z.string().transform((given) => resolve(given));
+const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
+/** Each error text completes the sentence "Set NAME to ...". */
+const settingsSchema = z.object({
+  PORT: wholeNumber(0, 65_535).default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: path.prefault('data'),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'an address such as postgres://user:password@host/database')
+    .optional(),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: 'an address such as https://repairs.example.com' })
+    .transform((url) => url.replace(/\/+$/, ''))
+    .optional(),
+  BASEMAP_FILE: path
+    .refine((file) => statSync(file, { throwIfNoEntry: false })?.isFile(), {
+      error: 'the path of an existing .pmtiles file',
+    })
+    .optional(),
+  BILLING: oneOf('operator', 'local').default('operator'),
+  PING_REQUESTS_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(120),
+  SECRET_KEY: z
+    .string()
+    .regex(/^[0-9a-f]{64}$/i, '64 hexadecimal digits, as made by "openssl rand -hex 32"')
+    .optional(),
+  TRUSTED_PROXIES: z
+    .string()
+    .transform((list) => list.split(/[\s,]+/))
+    .refine((list) => list.every((address) => proxyAddress.safeParse(address).success), {
+      error: 'addresses or ranges with commas between them, such as 127.0.0.1,10.0.0.0/8',
+    })
+    .optional(),
+  LOG_LEVEL: oneOf('debug', 'info', 'warn', 'error', 'silent').default('info'),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** Reads the settings from environment variables. An empty one counts as unset. */
+export function readSettings(env: Record<string, string | undefined>): Settings {
+  const given = Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined]);
+  const { data, error } = settingsSchema.safeParse(Object.fromEntries(given));
+  if (data) return data;
+
+  const advice = error.issues.map(({ path, message }) => `Set ${String(path[0])} to ${message}.`);
+  throw new OperatorError([...new Set(advice)].join(' '));
+}

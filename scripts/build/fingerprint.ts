@@ -5,7 +5,7 @@ import { join, relative } from 'node:path';
 /** Folders that sit among the sources and never reach a build. */
 const IGNORED = new Set(['node_modules', 'dist', '.expo', 'android', 'ios', '__tests__']);
 
-export function listFiles(path: string): string[] {
+function listFiles(path: string): string[] {
   if (!statSync(path).isDirectory()) return [path];
   const names = readdirSync(path).filter((name) => !IGNORED.has(name));
   return names.sort().flatMap((name) => listFiles(join(path, name)));

@@ -1,10 +1,9 @@
-import { cp, readFile, writeFile } from 'node:fs/promises';
+import { cp, readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { fromRoot } from '../paths';
 import { expoExport } from './expoExport';
-import { listFiles } from './fingerprint';
 
 const MAP_WORKER = 'maplibre-gl-worker.mjs';
 const COMPRESSIBLE = /\.(html|m?js|css|json|svg|ttf|ico)$/;
@@ -26,6 +25,7 @@ export async function buildWeb(outDir: string): Promise<void> {
     fromRoot('node_modules/maplibre-gl/dist', MAP_WORKER),
     join(outDir, 'maplibre', MAP_WORKER),
   );
-  const files = listFiles(outDir).filter((file) => COMPRESSIBLE.test(file));
-  await Promise.all(files.map(writeCompressedTwins));
+  const files = await readdir(outDir, { recursive: true });
+  const compressible = files.filter((file) => COMPRESSIBLE.test(file));
+  await Promise.all(compressible.map((file) => writeCompressedTwins(join(outDir, file))));
 }

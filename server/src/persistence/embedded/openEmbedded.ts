@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
@@ -18,6 +19,15 @@ export interface EmbeddedTimings {
 
 const TIMINGS: EmbeddedTimings = { stallMs: 60_000, reopenMs: 1000, maintenanceMs: 60_000 };
 
+async function openThread(folder: string, stallMs: number): Promise<DatabaseThread> {
+  if (!existsSync(folder)) {
+    // Making a database takes some 300 MB, which only the end of its thread gives back.
+    const maker = await DatabaseThread.start({ folder }, stallMs);
+    await maker.close();
+  }
+  return DatabaseThread.start({ folder }, stallMs);
+}
+
 /** Opens the database kept in `dataDir`, and keeps it open: a thread that fails is replaced. */
 export async function openEmbedded(
   dataDir: string,
@@ -25,7 +35,7 @@ export async function openEmbedded(
   timings: Partial<EmbeddedTimings> = {},
 ): Promise<Connection> {
   const { stallMs, reopenMs, maintenanceMs } = { ...TIMINGS, ...timings };
-  const startThread = () => DatabaseThread.start({ folder: join(dataDir, 'database') }, stallMs);
+  const startThread = () => openThread(join(dataDir, 'database'), stallMs);
   const unlock = await lockFolder(dataDir);
   let thread = await startThread().catch(async (error: Error) => {
     await unlock();

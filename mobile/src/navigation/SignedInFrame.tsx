@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../components/common';
+import { SharingBanner } from '../components/shift/SharingBanner';
 import { useIdentityRefresh } from '../hooks/useIdentityRefresh';
 import { useIsOnline } from '../hooks/useIsOnline';
 
@@ -27,6 +28,7 @@ export function SignedInFrame({ children }: { children: ReactNode }): ReactEleme
         style={hasBanner && { marginTop: insets.top }}
         onLayout={({ nativeEvent }) => setHasBanner(nativeEvent.layout.height > 0)}
       >
+        <SharingBanner />
         {!online && (
           <Banner strip accent="amber" icon={mdiCloudOffOutline} message={t('offline')} />
         )}

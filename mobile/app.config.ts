@@ -1,0 +1,69 @@
+import type { ConfigContext, ExpoConfig } from 'expo/config';
+import { withInfoPlist } from 'expo/config-plugins';
+
+const android = (...names: string[]): string[] => names.map((name) => `android.permission.${name}`);
+
+/** Adds the permissions and the build's own settings to app.json. See docs/phone-builds.md. */
+export default function configure({ config }: ConfigContext): ExpoConfig {
+  const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY?.trim();
+  const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY?.trim();
+  checkServerAddress();
+
+  return withoutBackgroundFetch({
+    ...(config as ExpoConfig),
+    android: {
+      ...config.android,
+      // A backup would carry queued positions off the phone.
+      allowBackup: false,
+      // Without the first, Android crashes when the task manager schedules its first job.
+      permissions: android('RECEIVE_BOOT_COMPLETED', 'POST_NOTIFICATIONS'),
+      blockedPermissions: android(
+        'READ_EXTERNAL_STORAGE',
+        'WRITE_EXTERNAL_STORAGE',
+        'SYSTEM_ALERT_WINDOW',
+      ),
+    },
+    plugins: [
+      ...(config.plugins ?? []),
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission:
+            'While you are on shift, your location is shown to your shop on its staff map and kept in your day log, also when the app is in the background.',
+          locationAlwaysAndWhenInUsePermission: false,
+          locationAlwaysPermission: false,
+          motionUsagePermission: false,
+          isIosBackgroundLocationEnabled: true,
+          isAndroidForegroundServiceEnabled: true,
+          isAndroidBackgroundLocationEnabled: false,
+        },
+      ],
+      ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+      ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
+    ],
+    extra: {
+      ...config.extra,
+      mapsKeyFor: { android: !!androidGoogleMapsApiKey, ios: !!iosGoogleMapsApiKey },
+    },
+  });
+}
+
+/** A release with no address, or a plain one that phones refuse, would install and never connect. */
+function checkServerAddress(): void {
+  const profile = process.env.EAS_BUILD_PROFILE;
+  const address = process.env.EXPO_PUBLIC_API_URL ?? '';
+  if (profile && profile !== 'development' && !/^https:\/\/\S+$/i.test(address.trim())) {
+    throw new Error(
+      `Set EXPO_PUBLIC_API_URL to the server's https:// address for a ${profile} build.`,
+    );
+  }
+}
+
+/** expo-task-manager declares this mode for every app. Ours has no use for it. */
+function withoutBackgroundFetch(config: ExpoConfig): ExpoConfig {
+  return withInfoPlist(config, (plist) => {
+    const modes = plist.modResults.UIBackgroundModes as string[] | undefined;
+    plist.modResults.UIBackgroundModes = modes?.filter((mode) => mode !== 'fetch');
+    return plist;
+  });
+}

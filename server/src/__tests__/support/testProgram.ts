@@ -1,0 +1,40 @@
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { promisify } from 'node:util';
+import { onTestFinished, vi } from 'vitest';
+import { fromRoot } from '../../../../scripts/paths';
+
+/** Brings the bundle up to date. Call it in `beforeAll`. */
+export async function buildProgram() {
+  await promisify(execFile)(process.execPath, [fromRoot('scripts/run.mjs'), 'build', 'server']);
+}
+
+/** Runs the built program with only these settings. It is killed when the test ends. */
+export function runProgram(env: Record<string, string>, args: string[] = []) {
+  const child = spawn(process.execPath, [fromRoot('dist/server/main.mjs'), ...args], {
+    env: { PORT: '0', ...env },
+  });
+  const output = { stdout: '', stderr: '' };
+  child.stdout.on('data', (chunk) => (output.stdout += chunk));
+  child.stderr.on('data', (chunk) => (output.stderr += chunk));
+  const ended = once(child, 'close').then(([code]) => ({ code, ...output }));
+
+  function stop(signal: NodeJS.Signals) {
+    child.kill(signal);
+    return ended;
+  }
+  onTestFinished(async () => void (await stop('SIGKILL')));
+
+  /** The server's address, once it is ready. */
+  function ready() {
+    return vi.waitUntil(
+      () => {
+        if (child.exitCode !== null) throw new Error(`The program ended: ${output.stderr}`);
+        return /"url":"([^"]+)"/.exec(output.stdout)?.[1];
+      },
+      { timeout: 50_000 },
+    );
+  }
+
+  return { ready, ended, stop };
+}

@@ -1,11 +1,9 @@
-import type { Invite, Role, Staff } from '@service-tracking/domain/accounts/schemas';
+import type { Invite, Role, StaffListing } from '@service-tracking/domain/accounts/schemas';
 import type { Page } from '@service-tracking/domain/common/fields';
 import { apiClient } from './client';
 
-export type StaffMember = Staff & { email: string };
-
-export async function fetchStaff(): Promise<StaffMember[]> {
-  return (await apiClient.get<Page<StaffMember>>('/staff')).data.items;
+export async function fetchStaff(): Promise<StaffListing[]> {
+  return (await apiClient.get<Page<StaffListing>>('/staff')).data.items;
 }
 
 export async function fetchInvites(): Promise<Invite[]> {

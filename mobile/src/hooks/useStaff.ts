@@ -1,4 +1,4 @@
-import type { Invite, Role } from '@service-tracking/domain/accounts/schemas';
+import type { Invite, Role, StaffListing } from '@service-tracking/domain/accounts/schemas';
 import {
   useMutation,
   useQuery,
@@ -6,17 +6,11 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import {
-  createInvite,
-  fetchInvites,
-  fetchStaff,
-  revokeInvite,
-  type StaffMember,
-} from '../api/staff.api';
+import { createInvite, fetchInvites, fetchStaff, revokeInvite } from '../api/staff.api';
 
 const INVITES = ['invites'];
 
-export function useStaff(): UseQueryResult<StaffMember[]> {
+export function useStaff(): UseQueryResult<StaffListing[]> {
   return useQuery({ queryKey: ['staff'], queryFn: fetchStaff });
 }
 

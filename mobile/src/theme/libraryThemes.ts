@@ -1,8 +1,8 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
 import type { Theme } from './palettes';
 
-export function toPaperTheme({ dark, colors, accents }: Theme): MD3Theme {
+export function toPaperTheme({ dark, colors, accents }: Theme): typeof MD3LightTheme {
   const base = dark ? MD3DarkTheme : MD3LightTheme;
   return {
     ...base,

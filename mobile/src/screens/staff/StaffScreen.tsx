@@ -1,8 +1,7 @@
 import { mdiAccountPlusOutline, mdiTicketConfirmationOutline } from '@mdi/js';
-import type { Invite } from '@service-tracking/domain/accounts/schemas';
+import type { Invite, StaffListing } from '@service-tracking/domain/accounts/schemas';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StaffMember } from '../../api/staff.api';
 import {
   Avatar,
   Banner,
@@ -22,7 +21,7 @@ import { useIdentity } from '../../hooks/useIdentity';
 import { useInvites, useStaff } from '../../hooks/useStaff';
 import type { ScreenProps } from '../../navigation/routes';
 
-function Members({ members }: { members: StaffMember[] }): ReactElement {
+function Members({ members }: { members: StaffListing[] }): ReactElement {
   const { t } = useTranslation(['staff', 'common']);
   const me = useIdentity().staff;
   return (

@@ -1,0 +1,33 @@
+import axe from 'axe-core';
+import type { Page } from 'playwright-core';
+import { expect } from 'vitest';
+import { fromRoot } from '../../../scripts/paths';
+
+/** Half-faded text would fail the contrast check, and spoil a picture. */
+async function finishFading(page: Page): Promise<void> {
+  await page.waitForFunction(() =>
+    document
+      .getAnimations()
+      .every(
+        ({ playState, effect }) =>
+          playState !== 'running' || effect?.getTiming().iterations === Infinity,
+      ),
+  );
+}
+
+/** Fails on anything that axe rates serious or critical. */
+export async function expectAccessible(page: Page): Promise<void> {
+  await finishFading(page);
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate<axe.AxeResults>('axe.run()');
+  const serious = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
+  expect(serious).toEqual([]);
+}
+
+/** Saves e2e/screenshots/NAME.png, to be looked at. Nothing compares it. */
+export async function screenshot(page: Page, name: string): Promise<void> {
+  await finishFading(page);
+  await page.screenshot({ path: fromRoot('e2e/screenshots', `${name}.png`) });
+}

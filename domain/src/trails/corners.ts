@@ -1,4 +1,4 @@
-import { headingDegrees, pointBetween, wrapDegrees } from '../geo/between';
+import { headingDegrees, pointBetween, turnDegrees } from '../geo/between';
 import { distanceM } from '../geo/distance';
 import type { Fix } from '../pings/fix';
 import { LONGEST_CORNER_CUT_M, SHARPEST_CORNER_DEGREES } from './thresholds';
@@ -39,8 +39,8 @@ function cornerBetween(
   if (!before || !end || !after || before.at === start.at || end.at === after.at) return null;
 
   const heading = headingDegrees(start, end);
-  const turnIn = wrapDegrees(heading - headingDegrees(before, start));
-  const turnOut = wrapDegrees(headingDegrees(end, after) - heading);
+  const turnIn = turnDegrees(headingDegrees(before, start), heading);
+  const turnOut = turnDegrees(heading, headingDegrees(end, after));
   const turn = turnIn + turnOut;
   const bend = Math.min(Math.abs(turnIn), Math.abs(turnOut));
   const [roadInM, cutM] = [distanceM(before, start), distanceM(start, end)];

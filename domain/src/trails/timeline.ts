@@ -1,8 +1,10 @@
+import { MINUTE } from '../common/time';
 import { pointBetween } from '../geo/between';
 import type { Point } from '../geo/distance';
+import type { Shift } from '../shifts/schemas';
 import type { Segment, Stop, Trail } from './schemas';
 
-interface Span {
+export interface Span {
   from: number;
   to: number;
 }
@@ -40,6 +42,14 @@ export function timelineOf({ segments, stops }: Pick<Trail, 'segments' | 'stops'
     })),
   ];
   return episodes.filter(({ from, to }) => to > from).sort((a, b) => a.from - b.from);
+}
+
+/** The whole minutes of a shift that can be asked about: an open one's end with its trail. */
+export function minutesOf({ startedAt, endedAt }: Shift, trailEnd: number): Span {
+  const wholeMinute = (time: number): number => Math.floor(time / MINUTE) * MINUTE;
+  const from = wholeMinute(Date.parse(startedAt));
+  const to = wholeMinute(endedAt ? Date.parse(endedAt) : trailEnd);
+  return { from, to: Math.max(to, from + MINUTE) };
 }
 
 export function totalsOf(timeline: readonly Episode[]): DayTotals {

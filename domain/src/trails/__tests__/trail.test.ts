@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { MINUTE } from '../../common/time';
-import { wrapDegrees } from '../../geo/between';
+import { wrapLongitude } from '../../geo/mercator';
 import { distanceM } from '../../geo/distance';
 import { fixAt, START } from '../../pings/__tests__/fixAt';
 import type { Fix } from '../../pings/fix';
@@ -55,7 +55,7 @@ describe('a trail', () => {
   it('is the same across the antimeridian', () => {
     const day = oneCall.map((fix) => ({ ...fix, lat: -16.8, lng: (fix.lat - 41.01) * 1.04 }));
     const jitter = day.map((fix, index) => ({ ...fix, lng: fix.lng + (index % 2 ? 1e-4 : -1e-4) }));
-    const moved = traceTrail(jitter.map((fix) => ({ ...fix, lng: wrapDegrees(fix.lng + 180) })));
+    const moved = traceTrail(jitter.map((fix) => ({ ...fix, lng: wrapLongitude(fix.lng + 180) })));
     expect(moved.distanceM).toBe(traceTrail(jitter).distanceM);
     expect(distanceM(moved.stops[0]!, { lat: -16.8, lng: 180 })).toBeLessThan(10);
   });

@@ -5,6 +5,7 @@ import { positionRoutes } from './positions';
 import { shiftRoutes } from './shifts';
 import { staffRoutes } from './staff';
 import { systemRoutes } from './system';
+import { trailRoutes } from './trails';
 
 export const routes: Route[] = [
   ...systemRoutes,
@@ -13,4 +14,5 @@ export const routes: Route[] = [
   ...shiftRoutes,
   ...positionRoutes,
   ...jobRoutes,
+  ...trailRoutes,
 ];

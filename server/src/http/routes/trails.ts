@@ -1,0 +1,16 @@
+import { idParams } from '@service-tracking/domain/common/fields';
+import { trailSchema } from '@service-tracking/domain/trails/schemas';
+import { readTrail } from '../../features/trails/readTrail';
+import { route } from '../route';
+
+export const trailRoutes = [
+  route({
+    method: 'GET',
+    url: '/shifts/:id/trail',
+    summary: "A shift's drives, gaps and stops: any for an admin, one's own for a technician",
+    access: ['admin', 'technician'],
+    params: idParams,
+    reply: trailSchema,
+    handle: ({ services, caller, params }) => readTrail(services, caller, params.id),
+  }),
+];

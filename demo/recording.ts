@@ -53,6 +53,7 @@ interface Row {
 function parseRows(csv: Buffer | string, options: Options): Row[] {
   const rows: unknown = parse(csv, {
     bom: true,
+    record_delimiter: ['\r\n', '\n', '\r'],
     info: true,
     trim: true,
     relax_column_count: true,

@@ -18,6 +18,7 @@ describe('a recording', () => {
     ['clean', CLEAN],
     ['a BOM and Windows line ends', `\ufeff${CLEAN.replaceAll('\n', '\r\n')}`],
     ['UTF-16 and tabs', Buffer.from(`\ufeff${CLEAN.replaceAll(',', '\t')}`, 'utf16le')],
+    ['mixed line ends', CLEAN.replace('\n', '\r\n')],
     ['semicolons and decimal commas', CLEAN.replaceAll(',', ';').replaceAll('.', ',')],
     ['quoted decimal commas', CLEAN.replace(/(-?\d+)\.(\d+)/g, '"$1,$2"')],
     ['every value quoted', CLEAN.replace(/[^,\n]+/g, '"$&"')],

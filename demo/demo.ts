@@ -1,0 +1,75 @@
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { SECOND } from '@service-tracking/domain/common/time';
+import type { Fix } from '@service-tracking/domain/pings/fix';
+import { startServer } from '../server/src/server';
+import { readSettings, type Settings } from '../server/src/settings';
+import { drawBasemap } from './basemap/basemap';
+import { Phone } from './crew/phone';
+import { replay, scheduleReplay } from './replay';
+import { MORNING_MS, seedCrew } from './seed/crew';
+import { openShop, type Shop } from './seed/shop';
+import { Timeline } from './timeline';
+import { generateTown } from './town/town';
+
+const REPLAY_DEPARTS_IN_MS = 3 * SECOND;
+
+export interface DemoOptions {
+  env: NodeJS.ProcessEnv;
+  /** An empty folder, which gets everything that the demo writes. */
+  folder: string;
+  /** Drives one technician along these fixes, in place of the town and its crew. */
+  recording?: Fix[];
+  say: (line: string) => void;
+}
+
+export interface Demo {
+  url: string;
+  shop: Shop;
+  close: () => Promise<void>;
+}
+
+/** Settings pass by name, so that a real database, key or sender is never reached. */
+function demoSettings({ PORT, HOST, BASEMAP_FILE }: NodeJS.ProcessEnv, folder: string): Settings {
+  const own = { DATA_DIR: folder, BILLING: 'local', LOG_LEVEL: 'error' };
+  return readSettings({ PORT, HOST, BASEMAP_FILE, ...own });
+}
+
+/** Resolves once the morning is on record and the vans are moving. */
+export async function startDemo({ env, folder, recording, say }: DemoOptions): Promise<Demo> {
+  const settings = demoSettings(env, folder);
+  const town = recording ? null : generateTown();
+  if (town && !settings.BASEMAP_FILE) {
+    settings.BASEMAP_FILE = join(folder, 'town.pmtiles');
+    await writeFile(settings.BASEMAP_FILE, drawBasemap(town));
+  }
+
+  const timeline = new Timeline(town && Date.now() - MORNING_MS);
+  const server = await startServer({ settings, clock: timeline });
+  try {
+    const shop = await openShop(server.url, timeline.now);
+    if (town) await seedCrew(shop, town, timeline);
+    if (recording) {
+      const phone = new Phone(await shop.hireDriver('Robin Replay'));
+      const pings = scheduleReplay(recording, Date.now() + REPLAY_DEPARTS_IN_MS);
+      timeline.add(
+        replay(phone, pings, () => say('The recording has ended, and so has its shift.')),
+      );
+    }
+    await timeline.catchUp();
+
+    const stopping = new AbortController();
+    const playing = timeline.play(stopping.signal, ({ message }) =>
+      say(`A simulated technician has stopped: ${message}`),
+    );
+    const close = async (): Promise<void> => {
+      stopping.abort();
+      await playing;
+      await server.close();
+    };
+    return { url: server.url, shop, close };
+  } catch (error) {
+    await server.close();
+    throw error;
+  }
+}

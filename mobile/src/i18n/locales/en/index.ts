@@ -2,12 +2,16 @@ import auth from './auth.json';
 import common from './common.json';
 import shift from './shift.json';
 import staff from './staff.json';
+import jobStatus from './jobStatus.json';
+import map from './map.json';
 
 /** One namespace for each feature. */
 export const en = {
   auth,
   common,
   staff,
+  jobStatus,
+  map,
   sentences: {},
   shift,
 };

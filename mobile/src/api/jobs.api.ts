@@ -1,0 +1,23 @@
+import { MAX_PAGE_SIZE, type Page } from '@service-tracking/domain/common/fields';
+import type { Job, JobQuery, UpdateJobRequest } from '@service-tracking/domain/jobs/schemas';
+import { apiClient } from './client';
+
+export async function getJobPage(query: Partial<JobQuery>): Promise<Page<Job>> {
+  return (await apiClient.get<Page<Job>>('/jobs', { params: query })).data;
+}
+
+/** Every page of a view. */
+export async function getJobs(view: JobQuery['view']): Promise<Job[]> {
+  const jobs: Job[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await getJobPage({ view, cursor, limit: MAX_PAGE_SIZE });
+    jobs.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return jobs;
+}
+
+export async function updateJob(id: string, change: UpdateJobRequest): Promise<Job> {
+  return (await apiClient.patch<Job>(`/jobs/${id}`, change)).data;
+}

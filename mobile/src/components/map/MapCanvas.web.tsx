@@ -1,0 +1,88 @@
+import { WORLD_CAMERA } from '@service-tracking/domain/geo/bounds';
+import type { Map as MapLibreMap } from 'maplibre-gl';
+import { useEffect, useEffectEvent, useMemo, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useBasemapUrl } from '../../hooks/useBasemapUrl';
+import { useTheme } from '../../theme';
+import { MAP_COLORS } from '../../theme/mapColors';
+import { CAMERA_MOVE_MS, NO_PADDING } from './constants';
+import { MapFootnote, MapMissing } from './MapNotices';
+import type { MapCanvasProps } from './types';
+import { useCameraCommands, type CameraDriver } from './useCameraCommands';
+import { LiveMapContext, ZOOM_SHIFT, toLngLat } from './web/liveMap';
+import './web/map.css';
+import { useMapEngine } from './web/useMapEngine';
+
+function driverOf(map: MapLibreMap): CameraDriver {
+  return {
+    move({ centre, zoom }, animate, padding) {
+      map.easeTo({
+        center: toLngLat(centre),
+        ...(zoom !== undefined && { zoom: zoom - ZOOM_SHIFT }),
+        padding,
+        animate,
+        duration: CAMERA_MOVE_MS,
+      });
+    },
+    zoomBy: (levels) => map.zoomTo(map.getZoom() + levels, { duration: CAMERA_MOVE_MS / 2 }),
+  };
+}
+
+export function MapCanvas({
+  ref,
+  label,
+  initialCamera = WORLD_CAMERA,
+  padding: covered,
+  onUserPan,
+  onCameraRest,
+  onPress,
+  children,
+}: MapCanvasProps): ReactElement {
+  const { t, i18n } = useTranslation('map');
+  const scheme = useTheme().dark ? 'dark' : 'light';
+  const basemapUrl = useBasemapUrl();
+  const container = useRef<HTMLDivElement>(null);
+  const padding = { ...NO_PADDING, ...covered };
+  const { live, fault } = useMapEngine(
+    container,
+    { camera: initialCamera, padding, label },
+    { basemapUrl, scheme, language: i18n.language },
+  );
+  const map = live?.map;
+  const driver = useMemo(() => (map ? driverOf(map) : null), [map]);
+  const onLayout = useCameraCommands(ref, driver, padding);
+
+  const reportPan = useEffectEvent(() => onUserPan?.());
+  const reportPress = useEffectEvent(() => onPress?.());
+  const reportRest = useEffectEvent((rested: MapLibreMap) => {
+    const { lat, lng } = rested.getCenter().wrap();
+    onCameraRest?.({ centre: { lat, lng }, zoom: rested.getZoom() + ZOOM_SHIFT });
+  });
+
+  useEffect(() => {
+    if (!map) return;
+    // A command that waited for the map has already moved it.
+    reportRest(map);
+    const subscriptions = [
+      map.on('movestart', ({ originalEvent }) => originalEvent && reportPan()),
+      map.on('moveend', () => reportRest(map)),
+      map.on('click', (event) => event.originalEvent.target === map.getCanvas() && reportPress()),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.unsubscribe());
+  }, [map]);
+
+  return (
+    <View
+      onLayout={onLayout}
+      style={[StyleSheet.absoluteFill, { backgroundColor: MAP_COLORS[scheme].land }]}
+    >
+      <div ref={container} />
+      {live && <LiveMapContext value={live}>{children}</LiveMapContext>}
+      {live && basemapUrl !== undefined && (
+        <MapFootnote text={t(basemapUrl ? 'credit' : 'noBasemap')} padding={padding} />
+      )}
+      {fault && !live && <MapMissing reason={fault} padding={padding} />}
+    </View>
+  );
+}

@@ -1,0 +1,62 @@
+import { mdiMapMarkerOffOutline } from '@mdi/js';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { radius, spacing, themedStyles } from '../../theme';
+import { EmptyState, Text } from '../common';
+import type { MapPadding } from './types';
+
+interface MissingProps {
+  reason: 'noKey' | 'noWebGl' | 'notLoaded';
+  padding: MapPadding;
+}
+
+/** Stands in for a map that cannot be drawn. */
+export function MapMissing({ reason, padding }: MissingProps): ReactElement {
+  const { t } = useTranslation('map');
+  const styles = useStyles();
+  return (
+    <View style={styles.ground}>
+      <View style={[styles.clear, padding]}>
+        <EmptyState
+          icon={mdiMapMarkerOffOutline}
+          title={t('missing.title')}
+          message={t(`missing.${reason}`)}
+        />
+      </View>
+    </View>
+  );
+}
+
+/** One line in the corner of the map: its credit, or what it lacks. */
+export function MapFootnote({
+  text,
+  padding,
+}: {
+  text: string;
+  padding: MapPadding;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.footnote, { left: padding.left, bottom: padding.bottom }]}>
+      <Text variant="badge" tone="muted" style={styles.small}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  ground: { ...StyleSheet.absoluteFill, backgroundColor: colors.page },
+  clear: { position: 'absolute' },
+  footnote: {
+    position: 'absolute',
+    margin: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+    borderRadius: radius.pill,
+    backgroundColor: colors.raised,
+    pointerEvents: 'none',
+  },
+  small: { fontSize: 10.5, fontWeight: '500' },
+}));

@@ -1,0 +1,67 @@
+import type { Camera } from '@service-tracking/domain/geo/bounds';
+import type { Point } from '@service-tracking/domain/geo/distance';
+import type { ReactNode, Ref } from 'react';
+
+/** The edges of the map, in dp, that other things lie over. */
+export interface MapPadding {
+  top: number;
+  right: number;
+  bottom: number;
+  left: number;
+}
+
+/** Commands keep clear of the padding. One that comes before the map is ready waits for it. */
+export interface MapHandle {
+  fit(points: readonly Point[], options?: { maxZoom?: number; animated?: boolean }): void;
+  /** Without a zoom, the present one stays. */
+  centre(point: Point, options?: { zoom?: number; animated?: boolean }): void;
+  zoomBy(levels: number): void;
+}
+
+/** The map fills its parent. Its children are markers, lines and circles. */
+export interface MapCanvasProps {
+  ref?: Ref<MapHandle>;
+  /** Names the map for a screen reader. */
+  label: string;
+  initialCamera?: Camera;
+  padding?: Partial<MapPadding>;
+  /** The user, not a command, began to move the camera. */
+  onUserPan?: () => void;
+  onCameraRest?: (camera: Camera) => void;
+  /** A press on the map itself, beside every marker. */
+  onPress?: () => void;
+  children?: ReactNode;
+}
+
+export interface MapMarkerProps {
+  point: Point;
+  /** What a screen reader says. */
+  label: string;
+  /** The part of the drawing that lies on the point, in fractions of its size. Default: its middle. */
+  anchor?: { x: number; y: number };
+  zIndex?: number;
+  /** False jumps to a new point, as a marker under the user's finger should. */
+  glide?: boolean;
+  onPress?: () => void;
+  testID?: string;
+  /**
+   * A drawing of fixed size. A phone takes a picture of it whenever this prop changes, so it must
+   * not change by state of its own, or reach outside its box.
+   */
+  children: ReactNode;
+}
+
+export interface MapLineProps {
+  /** Keep the array the same between renders: a new one is drawn anew. */
+  points: readonly Point[];
+  color: string;
+  width?: number;
+  dashed?: boolean;
+}
+
+export interface MapCircleProps {
+  centre: Point;
+  radiusM: number;
+  /** As `#rrggbb`: the edge has this colour, and the inside a tint of it. */
+  color: string;
+}

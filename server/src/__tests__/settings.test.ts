@@ -1,0 +1,63 @@
+import { describe, expect, test } from 'vitest';
+import { systemClock } from '../common/clock';
+import { createLog } from '../log';
+import { openServices } from '../openServices';
+import { readSettings } from '../settings';
+import { createTestDatabase } from './support/testDatabase';
+
+describe('settings', () => {
+  test('the defaults serve this machine only, and sell nothing', () => {
+    expect(readSettings({ PORT: '', DATABASE_URL: ' ' })).toMatchObject({
+      PORT: 3000,
+      HOST: '127.0.0.1',
+      DATABASE_URL: undefined,
+      BILLING: 'operator',
+      PING_REQUESTS_PER_MINUTE: 120,
+    });
+  });
+
+  test('case, spaces and a trailing slash make no difference', () => {
+    const env = {
+      BILLING: ' Local ',
+      PUBLIC_URL: 'https://a.example/',
+      TRUSTED_PROXIES: '::1, 10.0.0.0/8',
+    };
+    expect(readSettings(env)).toMatchObject({
+      BILLING: 'local',
+      PUBLIC_URL: 'https://a.example',
+      TRUSTED_PROXIES: ['::1', '10.0.0.0/8'],
+    });
+  });
+
+  test.each([
+    ['PORT', 'eighty'],
+    ['PORT', '70000'],
+    ['DATABASE_URL', 'mysql://user:hunter2@host/db'],
+    ['PUBLIC_URL', 'repairs.example.com'],
+    ['BASEMAP_FILE', 'missing.pmtiles'],
+    ['BILLING', 'free'],
+    ['SECRET_KEY', 'hunter2'],
+    ['TRUSTED_PROXIES', 'everyone'],
+  ])('%s=%s gets one line that says what to do, and does not repeat the value', (name, value) => {
+    expect(() => readSettings({ [name]: value })).toThrow(
+      new RegExp(`^Set ${name} to (?!.*hunter2).+\\.$`),
+    );
+  });
+});
+
+test('a database opens with its own key only', async ({ onTestFinished }) => {
+  const database = await createTestDatabase();
+  onTestFinished(database.remove);
+  async function fingerprintWith(env: object) {
+    const settings = readSettings({ ...database.env, ...env });
+    const { services, connection } = await openServices(settings, systemClock, createLog('silent'));
+    await connection.close();
+    return services.keys.fingerprint;
+  }
+
+  const first = await fingerprintWith({});
+  await expect(fingerprintWith({ SECRET_KEY: 'ab'.repeat(32) })).rejects.toThrow(
+    /another secret key/,
+  );
+  expect(await fingerprintWith({})).toBe(first);
+});

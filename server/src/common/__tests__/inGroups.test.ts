@@ -1,0 +1,26 @@
+import { expect, test } from 'vitest';
+import { inGroups } from '../inGroups';
+
+test('the first caller goes alone, and those who queued meanwhile go together', async () => {
+  const groups: number[][] = [];
+  const double = inGroups(3, async (inputs: number[]) => {
+    groups.push(inputs);
+    return inputs.map((input) => input * 2);
+  });
+  expect(await Promise.all([1, 2, 3, 4, 5].map(double))).toEqual([2, 4, 6, 8, 10]);
+  expect(groups).toEqual([[1], [2, 3, 4], [5]]);
+});
+
+test('a group that fails does not hold up the next', async () => {
+  const run = inGroups(2, async (inputs: string[]) => {
+    if (inputs.includes('bad')) throw new Error('No room');
+    return inputs;
+  });
+  const outcomes = await Promise.allSettled(['a', 'bad', 'b', 'c'].map(run));
+  expect(outcomes.map(({ status }) => status)).toEqual([
+    'fulfilled',
+    'rejected',
+    'rejected',
+    'fulfilled',
+  ]);
+});

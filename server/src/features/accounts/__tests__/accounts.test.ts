@@ -1,0 +1,151 @@
+import { DAY, HOUR, MINUTE } from '@service-tracking/domain/common/time';
+import { eq } from 'drizzle-orm';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { PASSWORD } from '../../../__tests__/support/testClient';
+import { TestClock } from '../../../__tests__/support/testClock';
+import { newShopRequest, serverForFile } from '../../../__tests__/support/testServer';
+import { users } from '../../../persistence/schema';
+
+const clock = new TestClock().set('2027-03-01T09:00:00Z');
+const server = await serverForFile({ clock });
+const { anyone } = server;
+
+const signIn = (email: string, password = PASSWORD, headers = {}) =>
+  anyone.call('POST', '/auth/sign-in', { email, password }, headers);
+const refresh = (refreshToken: string) => anyone.call('POST', '/auth/refresh', { refreshToken });
+const statusWith = async (token: string) =>
+  (await anyone.call('GET', '/me', undefined, { authorization: `Bearer ${token}` })).status;
+
+// Lets every limit lapse.
+beforeEach(() => clock.advance(HOUR));
+
+describe('creating a shop', () => {
+  test('makes its admin, and stores only a hash of the password', async () => {
+    const request = newShopRequest({
+      email: ' Owner@Example.COM ',
+      country: 'de',
+      currency: 'eur',
+    });
+    expect(await anyone.ok('POST', '/auth/create-shop', request)).toMatchObject({
+      staff: { role: 'admin', displayName: 'The owner' },
+      shop: { name: 'Corner Repairs', country: 'DE', currency: 'EUR' },
+    });
+    const [user] = await server.services.db
+      .select()
+      .from(users)
+      .where(eq(users.email, 'owner@example.com'));
+    expect(user.passwordHash).toMatch(/^\$argon2id\$/);
+
+    expect((await signIn('OWNER@example.com  ')).status).toBe(200);
+    const again = await anyone.call('POST', '/auth/create-shop', {
+      ...request,
+      email: 'owner@EXAMPLE.com',
+    });
+    expect(again).toMatchObject({ status: 409, body: { code: 'email_taken' } });
+  });
+
+  test('names every bad field', async () => {
+    const request = newShopRequest({
+      email: 'me',
+      password: 'short',
+      shopName: ' ',
+      timeZone: 'Mars',
+    });
+    const { status, body } = await anyone.call('POST', '/auth/create-shop', request);
+    expect(status).toBe(400);
+    expect(body.fields).toEqual({
+      email: 'Enter a valid e-mail',
+      password: 'Use at least 8 characters',
+      shopName: 'Required',
+      timeZone: 'Use a time zone such as Europe/London',
+    });
+  });
+
+  test('is limited to 30 an hour for one address', async () => {
+    const create = () => anyone.call('POST', '/auth/create-shop', newShopRequest());
+    const replies = await Promise.all(Array.from({ length: 31 }, create));
+    expect(replies.map(({ status }) => status).toSorted()).toEqual([...Array(30).fill(200), 429]);
+  });
+});
+
+describe('signing in', () => {
+  test('answers a wrong password and an unknown e-mail alike', async () => {
+    const { session } = await server.createShop();
+    const [wrong, unknown] = [
+      await signIn(session.email, 'guess'),
+      await signIn('nobody@example.com'),
+    ];
+    expect(wrong.status).toBe(401);
+    expect(unknown.body).toEqual(wrong.body);
+  });
+
+  test('accepts a password however its accents are encoded', async () => {
+    const { session } = await server.createShop({ password: 'contraseña'.normalize('NFC') });
+    expect((await signIn(session.email, 'contraseña'.normalize('NFD'))).status).toBe(200);
+  });
+
+  test('is throttled by failures, whatever address a header claims', async () => {
+    const [{ session }, other] = await Promise.all([server.createShop(), server.createShop()]);
+    const guess = (index: number) =>
+      signIn(session.email, 'guess', { 'x-forwarded-for': `192.0.2.${index}` });
+    const replies = await Promise.all(Array.from({ length: 14 }, (_, index) => guess(index)));
+    expect(replies.filter(({ status }) => status === 401)).toHaveLength(10);
+
+    const locked = await signIn(session.email);
+    expect([locked.status, locked.headers.get('retry-after')]).toEqual([429, '900']);
+    expect((await signIn(other.session.email)).status).toBe(200);
+    clock.advance(15 * MINUTE);
+    expect((await signIn(session.email)).status).toBe(200);
+  });
+
+  test('is not throttled by successes', async () => {
+    const { session } = await server.createShop();
+    const replies = await Promise.all(Array.from({ length: 15 }, () => signIn(session.email)));
+    expect(replies.map(({ status }) => status)).toEqual(Array(15).fill(200));
+  });
+});
+
+describe('tokens', () => {
+  test('an access token lasts 15 minutes', async () => {
+    const { session } = await server.createShop();
+    clock.advance(15 * MINUTE - 1);
+    expect(await statusWith(session.accessToken)).toBe(200);
+    clock.advance(1);
+    expect(await statusWith(session.accessToken)).toBe(401);
+    expect(await statusWith((await refresh(session.refreshToken)).body.accessToken)).toBe(200);
+  });
+
+  test('neither kind serves as the other, and an altered one is refused', async () => {
+    const { accessToken, refreshToken } = (await server.createShop()).session;
+    expect(await statusWith(refreshToken)).toBe(401);
+    expect((await refresh(accessToken)).status).toBe(401);
+    expect(await statusWith(accessToken.replace(/[^.]+$/, ''))).toBe(401);
+  });
+
+  test('a refresh token survives a lost reply, until its successor is used', async () => {
+    const first = (await server.createShop()).session.refreshToken;
+    const second = (await refresh(first)).body.refreshToken;
+    expect(second).not.toBe(first);
+    clock.advance(DAY);
+    expect((await refresh(first)).body.refreshToken).toBe(second);
+
+    expect((await refresh(second)).status).toBe(200);
+    expect(await refresh(first)).toMatchObject({ status: 401, body: { code: 'signed_out' } });
+  });
+
+  test('a session that is not used for 90 days ends', async () => {
+    const { session } = await server.createShop();
+    clock.advance(90 * DAY);
+    expect((await refresh(session.refreshToken)).status).toBe(401);
+  });
+
+  test('signing out ends that session at once, and no other', async () => {
+    const { accessToken, refreshToken, email } = (await server.createShop()).session;
+    const other = (await signIn(email)).body;
+    await anyone.ok('POST', '/auth/sign-out', { refreshToken });
+    expect([await statusWith(accessToken), (await refresh(refreshToken)).status]).toEqual([
+      401, 401,
+    ]);
+    expect(await statusWith(other.accessToken)).toBe(200);
+  });
+});

@@ -1,0 +1,113 @@
+import { MINUTE } from '@service-tracking/domain/common/time';
+import { beforeEach, expect, test } from 'vitest';
+import type { TestMember } from '../../../__tests__/support/testClient';
+import { TestClock } from '../../../__tests__/support/testClock';
+import { serverForFile } from '../../../__tests__/support/testServer';
+
+// The clocks in Berlin go forward on this day.
+const clock = new TestClock().set('2027-03-28T10:00:00Z');
+const server = await serverForFile({ clock });
+
+let admin: TestMember;
+let counter: TestMember;
+let technician: TestMember;
+
+beforeEach(async () => {
+  ({ admin, counter, technician } = await server.createTeam({ timeZone: 'Europe/Berlin' }));
+});
+
+const patch = (member: TestMember, job: { id: string }, changes: object) =>
+  member.call('PATCH', `/jobs/${job.id}`, changes);
+const titles = async (member: TestMember, view: string) =>
+  (await member.ok('GET', `/jobs?view=${view}`)).items.map(({ title }) => title);
+
+test('a repeated request gives the first job', async () => {
+  const request = admin.jobFor(technician);
+  const jobs = await Promise.all([1, 2, 3].map(() => counter.ok('POST', '/jobs', request)));
+  expect(jobs[0]).toMatchObject({ ...request, status: 'assigned', assigneeName: 'A technician' });
+  expect(await counter.ok('POST', '/jobs', { ...request, title: 'Other' })).toEqual(jobs[2]);
+  expect(await titles(admin, 'all')).toEqual([request.title]);
+});
+
+test("another shop's id is a conflict that shows nothing of its job", async () => {
+  const { id } = await admin.createJob(technician);
+  const others = await server.createTeam();
+  const reply = await others.admin.call(
+    'POST',
+    '/jobs',
+    others.admin.jobFor(others.technician, { id }),
+  );
+  expect(reply).toMatchObject({ status: 409, body: { code: 'id_taken' } });
+});
+
+test('a job needs a point and a technician', async () => {
+  const create = async (request: object) => (await admin.call('POST', '/jobs', request)).body.code;
+  expect(await create(admin.jobFor(technician, { lat: 0, lng: 0 }))).toBe('no_point');
+  expect(await create(admin.jobFor(counter))).toBe('not_a_technician');
+
+  const job = await admin.createJob(technician, { lng: 0 });
+  expect((await patch(admin, job, { lat: 0 })).body.code).toBe('no_point');
+  expect((await patch(admin, job, { assigneeId: counter.id })).body.code).toBe('not_a_technician');
+});
+
+test('a job moves forward, may skip, keeps each time, and is then final', async () => {
+  const job = await admin.createJob(technician);
+  const assigned = clock.iso();
+  clock.advance(MINUTE);
+  const { body } = await patch(technician, job, { status: 'on_site' });
+  expect(body.movedAt).toEqual({ assigned, on_site: clock.iso() });
+  expect((await patch(technician, job, { status: 'en_route' })).status).toBe(409);
+
+  const done = await patch(technician, job, { status: 'done' });
+  clock.advance(MINUTE);
+  expect((await patch(technician, job, { status: 'done' })).body).toEqual(done.body);
+  expect((await patch(admin, job, { status: 'cancelled' })).body.code).toBe('job_closed');
+  expect((await patch(admin, job, { title: 'Other' })).body.code).toBe('job_closed');
+});
+
+test('a technician can neither cancel nor edit', async () => {
+  const job = await admin.createJob(technician);
+  expect((await patch(technician, job, { status: 'cancelled' })).status).toBe(403);
+  expect((await patch(technician, job, { title: 'Other' })).status).toBe(403);
+  expect((await patch(counter, job, { status: 'cancelled' })).body.status).toBe('cancelled');
+});
+
+test('reassigning starts the job afresh, and takes it from the first technician', async () => {
+  const colleague = await admin.addStaff('technician');
+  const job = await admin.createJob(technician);
+  await patch(technician, job, { status: 'en_route' });
+  expect((await patch(admin, job, { assigneeId: technician.id })).body.status).toBe('en_route');
+
+  const { body } = await patch(admin, job, { assigneeId: colleague.id });
+  expect([body.status, body.movedAt]).toEqual(['assigned', { assigned: clock.iso() }]);
+  expect((await patch(technician, job, { status: 'done' })).status).toBe(404);
+  expect([await titles(technician, 'all'), await titles(colleague, 'all')]).toEqual([
+    [],
+    [job.title],
+  ]);
+});
+
+test("the map gets today's jobs in the shop's zone, and the overdue open ones", async () => {
+  const schedule = [
+    ['overdue', '2027-03-20T12:00:00+01:00', 'assigned'],
+    ['yesterday', '2027-03-27T23:59:00+01:00', 'done'],
+    ['first', '2027-03-28T00:00:00+01:00', 'done'],
+    ['last', '2027-03-28T23:59:00+02:00', 'assigned'],
+    ['tomorrow', '2027-03-29T00:00:00+02:00', 'assigned'],
+  ];
+  for (const [title, scheduledAt, status] of schedule) {
+    await patch(admin, await admin.createJob(technician, { title, scheduledAt }), { status });
+  }
+  expect(await titles(admin, 'map')).toEqual(['overdue', 'first', 'last']);
+  expect(await titles(admin, 'open')).toEqual(['overdue', 'last', 'tomorrow']);
+  expect(await titles(admin, 'closed')).toEqual(['first', 'yesterday']);
+});
+
+test('jobs at one time are paged without loss', async () => {
+  const jobs = await Promise.all([1, 2, 3].map(() => admin.createJob(technician)));
+  const first = await admin.ok('GET', '/jobs?view=open&limit=2');
+  const second = await admin.ok('GET', `/jobs?view=open&limit=2&cursor=${first.nextCursor}`);
+  expect([...first.items, ...second.items]).toEqual(
+    jobs.toSorted((a, b) => (a.id < b.id ? -1 : 1)),
+  );
+});

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { runCommand } from './cli/runCommand';
 import { OperatorError } from './operatorError';
 import { startServer } from './server';
 import { readSettings, type Settings } from './settings';
@@ -17,7 +18,8 @@ async function serve(settings: Settings): Promise<void> {
 }
 
 try {
-  await serve(readSettings(process.env));
+  const args = process.argv.slice(2);
+  await (args.length > 0 ? runCommand(args) : serve(readSettings(process.env)));
 } catch (error) {
   if (!(error instanceof OperatorError)) throw error;
   console.error(error.message);

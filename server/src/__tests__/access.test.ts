@@ -42,11 +42,9 @@ test('the OpenAPI document describes every route of the API', async () => {
     ),
   );
   expect(described.toSorted()).toEqual(Object.keys(routeCases).toSorted());
-  expect(paths['/pings'].post.requestBody.content['application/json'].schema.required).toEqual([
-    'shiftId',
-    'sentAt',
-    'pings',
-  ]);
+  const { schema } = paths['/pings'].post.requestBody.content['application/json'];
+  expect(schema.required).toEqual(['shiftId', 'sentAt', 'pings']);
+  expect(schema.properties.pings.items.required).toEqual(['lat', 'lng', 'at', 'id']);
 });
 
 describe.each(Object.entries(routeCases))('%s', (name, routeCase) => {

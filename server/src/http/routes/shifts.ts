@@ -1,12 +1,17 @@
 import { ROLES } from '@service-tracking/domain/accounts/schemas';
 import { idParams, pageOf } from '@service-tracking/domain/common/fields';
-import { pingReceiptSchema, pingUploadSchema } from '@service-tracking/domain/pings/schemas';
+import {
+  pingReceiptSchema,
+  pingSchema,
+  pingUploadSchema,
+} from '@service-tracking/domain/pings/schemas';
 import {
   endShiftSchema,
   shiftQuerySchema,
   shiftSchema,
   startShiftSchema,
 } from '@service-tracking/domain/shifts/schemas';
+import { z } from 'zod';
 import { receivePings } from '../../features/pings/receivePings';
 import { endShift } from '../../features/shifts/endShift';
 import { listShifts } from '../../features/shifts/listShifts';
@@ -15,6 +20,10 @@ import { route } from '../route';
 
 /** Someone who was a technician until just now may still have an end and pings to send. */
 const OWNER_OF_THE_SHIFT = ROLES;
+
+// The route accepts anything as a ping, so the OpenAPI document has to be told what a good one is.
+const { type, properties, required } = z.toJSONSchema(pingSchema, { io: 'input' });
+z.globalRegistry.add(pingUploadSchema.shape.pings.element, { type, properties, required });
 
 export const shiftRoutes = [
   route({

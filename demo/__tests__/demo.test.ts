@@ -1,0 +1,109 @@
+import { readdir, rm, writeFile } from 'node:fs/promises';
+import { createServer } from 'node:net';
+import { join } from 'node:path';
+import { HOUR, MINUTE } from '@service-tracking/domain/common/time';
+import { distanceM } from '@service-tracking/domain/geo/distance';
+import { JOB_STATUSES } from '@service-tracking/domain/jobs/schemas';
+import { presenceOf, silenceOf } from '@service-tracking/domain/positions/presence';
+import { PMTiles } from 'pmtiles';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { shopTimeZone } from '../seed/shop';
+import { toSpot } from '../town/plane';
+import { generateTown } from '../town/town';
+import { eventually, runDemo, scratchFolder } from './runDemo';
+
+describe('the demo, started where real data is configured', () => {
+  let databaseConnections = 0;
+  const realDatabase = createServer((socket) => (databaseConnections++, socket.destroy()));
+  let realData, temporary, demo, admin, first;
+  const named = (name) => first.technicians.find((row) => row.displayName.startsWith(name));
+  const demoFolders = async () => (await readdir(temporary)).filter((name) => /demo/.test(name));
+
+  beforeAll(async () => {
+    [realData, temporary] = [await scratchFolder(), await scratchFolder()];
+    await writeFile(join(realData, 'precious'), 'real');
+    await new Promise((resolve) => realDatabase.listen(0, '127.0.0.1', resolve));
+    demo = runDemo([], {
+      DATA_DIR: realData,
+      DATABASE_URL: `postgres://shop@127.0.0.1:${realDatabase.address().port}/shop`,
+      TMPDIR: temporary,
+    });
+    admin = await demo.signIn('admin');
+    first = await admin.positions();
+  });
+
+  afterAll(async () => {
+    await demo.stop();
+    realDatabase.close();
+    for (const folder of [realData, temporary]) await rm(folder, { recursive: true });
+  });
+
+  it('has technicians moving, stopped, silent on a flat battery and off shift', () => {
+    const now = Date.parse(first.serverTime);
+    const states = first.technicians.map((row) => presenceOf(row, now)).sort();
+    expect(states.join(' ')).toBe('grey moving moving moving moving off_shift stopped');
+    expect(silenceOf(named('Frank'), now)).toEqual({ reason: 'battery', percent: 3 });
+  });
+
+  it('signs in each role, and the technician is one whom no driver plays', async () => {
+    expect((await demo.signIn('counter')).session.staff.role).toBe('counter');
+    expect((await demo.signIn('technician')).staffId).toBe(named('Tess').staffId);
+    expect(named('Tess').shift).toBeNull();
+  });
+
+  it("shows today's jobs in every status", async () => {
+    const { items } = await admin.call('GET', '/jobs?view=map');
+    expect(new Set(items.map(({ status }) => status))).toEqual(new Set(JOB_STATUSES));
+  });
+
+  it('has a morning of history, with stops at the jobs', async () => {
+    const { shift, stops, distanceM } = await admin.trail(named('Amara').shift.id);
+    expect(Date.now() - Date.parse(shift.startedAt)).toBeGreaterThan(2.5 * HOUR);
+    expect(distanceM).toBeGreaterThan(4500);
+    const visits = stops.filter(({ job }) => job);
+    expect(visits).toHaveLength(3);
+    for (const { from, to } of visits) {
+      expect(Date.parse(to) - Date.parse(from)).toBeGreaterThan(20 * MINUTE);
+    }
+  });
+
+  it('moves the markers along the streets', async () => {
+    const { network } = generateTown();
+    const moved = await eventually(async () => {
+      const rows = (await admin.positions()).technicians.filter(
+        (row) => distanceM(row.position, named(row.displayName).position) >= 100,
+      );
+      expect(rows.length).toBeGreaterThanOrEqual(4);
+      return rows;
+    });
+    for (const { position } of moved) expect(network.near(toSpot(position), 15)).not.toEqual([]);
+  });
+
+  it('serves the town as its base map', async () => {
+    const basemap = new PMTiles(`${admin.baseUrl}/app/basemap.pmtiles`);
+    expect(await basemap.getMetadata()).toMatchObject({ name: 'Wrenmouth' });
+  });
+
+  it('stops cleanly, leaves nothing behind and never touched the real data', async () => {
+    expect(await demoFolders()).toHaveLength(1);
+    expect(await demo.stop()).toBe(0);
+    expect(await demoFolders()).toEqual([]);
+    expect(await readdir(realData)).toEqual(['precious']);
+    expect(databaseConnections).toBe(0);
+    expect(demo.output()).not.toMatch(/"level"|has stopped/);
+  });
+});
+
+describe("the shop's time zone", () => {
+  it('is the local one by day', () => {
+    expect(shopTimeZone(Date.UTC(2027, 0, 6, 13), 'Europe/Berlin')).toBe('Europe/Berlin');
+  });
+
+  it('leaves a whole morning in "today" at any hour', () => {
+    for (let hour = 0; hour < 24; hour++) {
+      const now = Date.UTC(2027, 0, 6, hour, 59);
+      const timeZone = shopTimeZone(now, 'Asia/Kolkata');
+      expect(new Date(now).toLocaleTimeString('en-GB', { timeZone })).toMatch(/^1[1-9]:/);
+    }
+  });
+});

@@ -1,4 +1,9 @@
-import { mdiAccountCircleOutline, mdiBriefcaseOutline, mdiCogOutline } from '@mdi/js';
+import {
+  mdiAccountCircleOutline,
+  mdiBriefcaseOutline,
+  mdiCogOutline,
+  mdiMapMarkerPath,
+} from '@mdi/js';
 import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
@@ -9,6 +14,7 @@ import { Icon, type IconPath } from '../components/common';
 import { useIdentity } from '../hooks/useIdentity';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { JobsScreen } from '../screens/jobs/JobsScreen';
+import { MyDayScreen } from '../screens/trail/MyDayScreen';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
@@ -29,6 +35,13 @@ export function RoleTabs(): ReactElement {
           name="Jobs"
           component={JobsScreen}
           options={tab(t('tabs.jobs'), mdiBriefcaseOutline)}
+        />
+      )}
+      {role === 'technician' && (
+        <Tabs.Screen
+          name="MyDay"
+          component={MyDayScreen}
+          options={tab(t('tabs.myDay'), mdiMapMarkerPath)}
         />
       )}
       <Tabs.Screen

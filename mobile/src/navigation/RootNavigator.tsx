@@ -8,6 +8,7 @@ import { CreateShopScreen } from '../screens/auth/CreateShopScreen';
 import { JoinScreen } from '../screens/auth/JoinScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { StaffScreen } from '../screens/staff/StaffScreen';
+import { TrailScreen } from '../screens/trail/TrailScreen';
 import { useSessionStore } from '../store/sessionStore';
 import { useTheme } from '../theme';
 import { toNavigationTheme } from '../theme/libraryThemes';
@@ -37,6 +38,7 @@ function SignedInStack(): ReactElement {
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Tabs" component={RoleTabs} />
       {role === 'admin' && <Stack.Screen name="Staff" component={StaffScreen} />}
+      {role === 'admin' && <Stack.Screen name="Trail" component={TrailScreen} />}
     </Stack.Navigator>
   );
 }

@@ -14,6 +14,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       Join: 'join',
       Tabs: { screens: { Map: 'map', Jobs: 'jobs', MyDay: 'my-day', Account: 'account' } },
       Staff: 'staff',
+      Trail: 'trail/:staffId',
     },
   },
 };

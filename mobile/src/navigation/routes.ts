@@ -14,6 +14,7 @@ export type StackRoutes = {
   Join: { code?: string } | undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Staff: undefined;
+  Trail: { staffId: string; displayName?: string };
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

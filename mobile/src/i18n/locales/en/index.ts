@@ -4,6 +4,7 @@ import shift from './shift.json';
 import staff from './staff.json';
 import jobStatus from './jobStatus.json';
 import map from './map.json';
+import trail from './trail.json';
 
 /** One namespace for each feature. */
 export const en = {
@@ -14,4 +15,5 @@ export const en = {
   map,
   sentences: {},
   shift,
+  trail,
 };

@@ -1,0 +1,14 @@
+import type { Episode } from '@service-tracking/domain/trails/timeline';
+import type { AccentName } from '../../theme';
+
+/** One colour for each kind of episode, on the map, the slider and the timeline alike. */
+export const EPISODE_ACCENTS = {
+  drive: 'blue',
+  gap: 'grey',
+  stop: 'violet',
+  job: 'green',
+} as const satisfies Record<string, AccentName>;
+
+export function accentOf(episode: Episode): AccentName {
+  return EPISODE_ACCENTS[episode.kind === 'stop' && episode.stop.job ? 'job' : episode.kind];
+}

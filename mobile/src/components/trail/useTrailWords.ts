@@ -1,0 +1,61 @@
+import type { Shift } from '@service-tracking/domain/shifts/schemas';
+import type { Episode } from '@service-tracking/domain/trails/timeline';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
+
+interface TrailWords {
+  /** "08:02 – 16:40 · 8 h 38 min", or "On shift since 08:02" */
+  shiftHours(shift: Shift): string;
+  /** "09:10 – 09:55" */
+  hours(episode: Episode): string;
+  /** "Drove 4.2 km", "Stop 2", or a stop's job */
+  title(episode: Episode): string;
+  /** All of an episode, for a screen reader. */
+  summary(episode: Episode): string;
+  /** The answer to "where was she?" */
+  place(episode: Episode | undefined): string;
+}
+
+export function useTrailWords(): TrailWords {
+  const { t } = useTranslation('trail');
+  const format = useFormat();
+
+  const hours = ({ from, to }: Pick<Episode, 'from' | 'to'>): string =>
+    t('hours', { from: format.time(from), to: format.time(to) });
+
+  function shiftHours({ startedAt, endedAt }: Shift): string {
+    if (!endedAt) return t('since', { from: format.time(startedAt) });
+    const [from, to] = [Date.parse(startedAt), Date.parse(endedAt)];
+    return t('hoursAndLength', { hours: hours({ from, to }), length: format.duration(to - from) });
+  }
+
+  function title(episode: Episode): string {
+    if (episode.kind === 'stop') {
+      return episode.stop.job?.title ?? t('timeline.stop', { number: episode.number });
+    }
+    const { distanceM } = episode.segment;
+    if (episode.kind === 'gap' && distanceM === 0) return t('timeline.leap');
+    return t(`timeline.${episode.kind}`, { distance: format.distance(distanceM) });
+  }
+
+  function summary(episode: Episode): string {
+    const isJob = episode.kind === 'stop' && episode.stop.job;
+    return t('timeline.row', {
+      title: isJob
+        ? t('timeline.jobStop', { number: episode.number, title: title(episode) })
+        : title(episode),
+      hours: hours(episode),
+      length: format.duration(episode.to - episode.from),
+    });
+  }
+
+  function place(episode: Episode | undefined): string {
+    if (episode?.kind !== 'stop') return t(`slider.${episode?.kind ?? 'unknown'}`);
+    const { number, stop } = episode;
+    return stop.job
+      ? t('slider.job', { number, title: stop.job.title })
+      : t('slider.stop', { number });
+  }
+
+  return { shiftHours, hours, title, summary, place };
+}

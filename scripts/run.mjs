@@ -41,14 +41,21 @@ if (major < 20 || (major === 20 && minor < 19)) {
 const typedIn = process.env.INIT_CWD ?? process.cwd();
 
 // `prepare` is the only hook that npm runs for a git URL, but it also follows a plain install.
-const installingHere = /^(install|ci)$/.test(process.env.npm_command ?? '') && typedIn === ROOT;
-if (name === 'prepare' && installingHere) process.exit(0);
+const { env } = process;
+if (name === 'prepare' && /^(install|ci)$/.test(env.npm_command ?? '') && typedIn === ROOT) {
+  if (!env.npm_config_global) process.exit(0);
+  if (ROOT.includes('git-clone') && !env.npm_config_install_links) {
+    // npm would report success, and leave a link to a temporary clone that it then deletes.
+    console.error('To install globally from a git URL, add --install-links to the command.');
+    process.exit(1);
+  }
+}
 
 installIfNeeded(ROOT, runNode);
 if (command.builds) runNode(['--import', 'tsx', 'scripts/build/main.ts', ...command.builds]);
 
 // A checkout has one data folder, whichever subfolder the command was typed in.
-if (command.entry === SERVER) process.env.DATA_DIR ||= join(ROOT, 'data');
+if (command.entry === SERVER) env.DATA_DIR ||= join(ROOT, 'data');
 process.chdir(typedIn);
 
 // The command runs in this very process, so signals and the exit code need no passing on.

@@ -5,6 +5,7 @@ const untranspiled = [
   'expo',
   '@expo',
   'standard-navigation',
+  'country-to-currency',
 ];
 
 module.exports = {

@@ -77,6 +77,28 @@ test("the form's and the server's refusals stand beside their fields", async () 
   await screenshot(page, 'join-refused');
 });
 
+test('leaving a half-filled form asks first', async () => {
+  const page = await openApp(server, { path: 'create-shop' });
+  await field(page, 'Shop name').fill('Mill Lane Repairs');
+  await press(page, 'Back');
+  await press(page, 'Keep editing');
+  expect(await field(page, 'Shop name').inputValue()).toBe('Mill Lane Repairs');
+  await press(page, 'Back');
+  await press(page, 'Discard');
+  await page.waitForURL('**/app/sign-in');
+});
+
+test('a sheet closes when it is dragged down', async () => {
+  const page = await openApp(server, { as: await server.createShop(), path: 'staff' });
+  await press(page, 'Invite');
+  const title = page.getByRole('heading', { name: 'Invite someone' });
+  await title.hover();
+  await page.mouse.down();
+  await page.mouse.move(100, 800, { steps: 4 });
+  await page.mouse.up();
+  await title.waitFor({ state: 'detached' });
+});
+
 test('signing in with no connection says so', async () => {
   const page = await openApp(server);
   await fill(page, { 'E-mail': 'ada@example.com', Password: PASSWORD });

@@ -62,8 +62,12 @@ test('with only our server down, a restart shows the saved list under the banner
 
 test('a role change reshapes the tabs on returning to the app', async () => {
   const { admin, counter } = await server.createTeam();
-  const page = await openApp(server, { as: counter });
-  await page.waitForResponse('**/me');
+  let firstRefresh;
+  const page = await openApp(server, {
+    as: counter,
+    prepare: async (blank) => void (firstRefresh = blank.waitForResponse('**/me')),
+  });
+  await (await firstRefresh).finished();
   await page.getByRole('tab', { name: 'Account' }).waitFor();
   await admin.ok('PATCH', `/staff/${counter.id}`, { role: 'admin' });
   await returnToForeground(page);

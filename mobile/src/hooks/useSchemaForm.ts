@@ -19,6 +19,8 @@ export type SchemaForm<Input extends FieldValues, Output> = UseFormReturn<
 > & {
   submit: () => void;
   busy: boolean;
+  /** Whether leaving now would lose something typed: see `DiscardGuard`. */
+  unsaved: boolean;
   /** Why the last save failed, where no field is to blame. */
   failure: string | undefined;
   /** Props that make a field's Enter key move on to another field. */
@@ -35,7 +37,7 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
   save: (values: Output) => Promise<unknown>,
 ): SchemaForm<Input, Output> {
   const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
-  const { isSubmitting, errors } = form.formState;
+  const { isSubmitting, isDirty, errors } = form.formState;
 
   function showRefusal(error: unknown): void {
     const fields = error instanceof ApiError ? error.fields : undefined;
@@ -60,5 +62,12 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
     };
   }
 
-  return { ...form, submit, thenFocus, busy: isSubmitting, failure: errors.root?.save?.message };
+  return {
+    ...form,
+    submit,
+    thenFocus,
+    busy: isSubmitting,
+    unsaved: isDirty && !isSubmitting,
+    failure: errors.root?.save?.message,
+  };
 }

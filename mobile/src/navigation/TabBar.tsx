@@ -3,6 +3,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { GradientFill, Icon, Text, Touchable } from '../components/common';
+import { useKeyboardOpen } from '../hooks/useKeyboardOpen';
 import { radius, themedStyles, useTheme } from '../theme';
 
 const HEIGHT = 64;
@@ -14,10 +15,12 @@ interface Props extends BottomTabBarProps {
   centreAction?: { label: string; onPress: () => void };
 }
 
-export function TabBar(props: Props): ReactElement {
+export function TabBar(props: Props): ReactElement | null {
   const { state, descriptors, navigation, insets, centreAction } = props;
   const styles = useStyles();
   const { colors, accents } = useTheme();
+  // The app shrinks to make room for the keyboard, and the bar would ride on top of it.
+  if (useKeyboardOpen()) return null;
 
   const tabs = state.routes.map(({ key, name, params }, index) => {
     const { title = name, tabBarIcon } = descriptors[key]?.options ?? {};

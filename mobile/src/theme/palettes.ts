@@ -92,12 +92,12 @@ export const darkTheme: Theme = {
     glows: ['#093a5a', '#073c40', '#122f66', '#083554'],
   },
   accents: {
-    blue: { solid: '#4da7d6', tint: '#11425f', text: '#8acbee' },
-    green: { solid: '#2fc48f', tint: '#0d4740', text: '#62dfb2' },
+    blue: { solid: '#4da7d6', tint: '#164e70', text: '#9ad3f2' },
+    green: { solid: '#2fc48f', tint: '#105446', text: '#62dfb2' },
     amber: { solid: '#f3a62f', tint: '#4a3b1e', text: '#fac56f' },
-    indigo: { solid: '#6f9cf7', tint: '#1b3a73', text: '#a9c4fc' },
+    indigo: { solid: '#6f9cf7', tint: '#224585', text: '#b3cbfd' },
     violet: { solid: '#a08dff', tint: '#353478', text: '#c8bdff' },
     red: { solid: '#f47a6d', tint: '#522b35', text: '#ffaea5' },
-    grey: { solid: '#8aa0b6', tint: '#263c50', text: '#b0c2d3' },
+    grey: { solid: '#8aa0b6', tint: '#33495e', text: '#b0c2d3' },
   },
 };

@@ -4,6 +4,7 @@ export { Button } from './Button';
 export { Chip, ChipRow } from './Chip';
 export { copyText } from './copyText';
 export { Dialog } from './Dialog';
+export { DiscardGuard } from './DiscardGuard';
 export { EmptyState } from './EmptyState';
 export { FormField } from './FormField';
 export { GradientFill } from './GradientFill';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NewAccountFields } from '../../components/auth/accountFields';
 import { ShopLocaleFields } from '../../components/auth/ShopLocaleFields';
-import { Banner, Button, FormField, Panel, Screen } from '../../components/common';
+import { Banner, Button, DiscardGuard, FormField, Panel, Screen } from '../../components/common';
 import { useCreateShopForm } from '../../hooks/useAuthForms';
 import type { ScreenProps } from '../../navigation/routes';
 import { layout } from '../../theme';
@@ -33,6 +33,7 @@ export function CreateShopScreen({ navigation }: ScreenProps<'CreateShop'>): Rea
       </Panel>
       {!!form.failure && <Banner accent="red" message={form.failure} />}
       <Button label={t('createShop.submit')} busy={form.busy} onPress={form.submit} />
+      <DiscardGuard unsaved={form.unsaved} />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { mdiTicketConfirmationOutline } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NewAccountFields } from '../../components/auth/accountFields';
-import { Banner, Button, FormField, Panel, Screen } from '../../components/common';
+import { Banner, Button, DiscardGuard, FormField, Panel, Screen } from '../../components/common';
 import { useJoinForm } from '../../hooks/useAuthForms';
 import type { ScreenProps } from '../../navigation/routes';
 import { layout } from '../../theme';
@@ -34,6 +34,7 @@ export function JoinScreen({ navigation, route }: ScreenProps<'Join'>): ReactEle
       </Panel>
       {!!form.failure && <Banner accent="red" message={form.failure} />}
       <Button label={t('join.submit')} busy={form.busy} onPress={form.submit} />
+      <DiscardGuard unsaved={form.unsaved} />
     </Screen>
   );
 }

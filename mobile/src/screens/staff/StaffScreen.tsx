@@ -47,7 +47,7 @@ export function StaffScreen({ navigation }: ScreenProps<'Staff'>): ReactElement 
   const { t } = useTranslation(['staff', 'common']);
   const format = useFormat();
   const staff = useStaff();
-  const invites = useInvites().data ?? [];
+  const { data: invites = [], error: invitesError, refetch: refetchInvites } = useInvites();
   // The invite outlasts `open`, so that the sheet keeps its content while it fades.
   const [sheet, setSheet] = useState<{ open: boolean; invite?: Invite }>({ open: false });
   const show = (invite?: Invite): void => setSheet({ open: true, invite });
@@ -69,6 +69,13 @@ export function StaffScreen({ navigation }: ScreenProps<'Staff'>): ReactElement 
       }
     >
       <QueryView query={staff}>{(members) => <Members members={members} />}</QueryView>
+      {staff.data && invitesError && (
+        <Banner
+          accent="amber"
+          message={t('invite.loadFailed')}
+          action={{ label: t('common:retry'), onPress: () => void refetchInvites() }}
+        />
+      )}
       {invites.length > 0 && (
         <Section title={t('invite.pending')}>
           {invites.map((invite) => (

@@ -1,0 +1,83 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DAY } from '@service-tracking/domain/common/time';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from '@tanstack/react-query-persist-client';
+import { useSessionStore } from '../../store/sessionStore';
+import {
+  cacheOwner,
+  createQueryClient,
+  MAX_CACHE_CHARACTERS,
+  persistenceFor,
+} from '../queryClient';
+
+const clients = [];
+
+function signInAs(id, role = 'admin') {
+  useSessionStore.setState({ status: 'signedIn', identity: { staff: { id, role } } });
+  const queryClient = createQueryClient();
+  clients.push(queryClient);
+  const options = { queryClient, ...persistenceFor(cacheOwner(useSessionStore.getState())) };
+  return {
+    queryClient,
+    save: () => persistQueryClientSave(options),
+    async restoredKeys() {
+      await persistQueryClientRestore(options);
+      return queryClient.getQueriesData({}).map(([[key]]) => key);
+    },
+  };
+}
+
+afterEach(async () => {
+  clients.splice(0).forEach((client) => client.clear());
+  await AsyncStorage.clear();
+});
+
+test('the newest answers that fit are kept', async () => {
+  const { queryClient, save } = signInAs('ada');
+  const put = (key, share, age) =>
+    queryClient.setQueryData([key], 'x'.repeat(MAX_CACHE_CHARACTERS * share), {
+      updatedAt: Date.now() - age,
+    });
+  put('older', 0.6, 2000);
+  put('newer', 0.6, 1000);
+  put('too large', 2, 0);
+  put('small', 0.01, 3000);
+  put('last month', 0.01, 30 * DAY);
+  await save();
+  expect(await signInAs('ada').restoredKeys()).toEqual(['newer', 'small']);
+});
+
+test('an answer outlasts a failed refresh, and a private one is never stored', async () => {
+  const { queryClient, save } = signInAs('ada');
+  queryClient.setQueryData(['staff'], ['Ada']);
+  await queryClient.prefetchQuery({ queryKey: ['staff'], queryFn: () => Promise.reject(Error()) });
+  await queryClient.prefetchQuery({
+    queryKey: ['code'],
+    queryFn: () => 1,
+    meta: { persist: false },
+  });
+  await save();
+  expect(await signInAs('ada').restoredKeys()).toEqual(['staff']);
+});
+
+test.each([
+  ['Another user signs in on the phone', 'sam', 'admin'],
+  ['the same user has another role', 'ada', 'technician'],
+])('%s: the cache is not shown', async (_case, id, role) => {
+  const { queryClient, save } = signInAs('ada');
+  queryClient.setQueryData(['staff'], ['Ada']);
+  await save();
+  expect(await signInAs(id, role).restoredKeys()).toEqual([]);
+});
+
+test('signing out empties the disk, and a late write does not fill it again', async () => {
+  const { queryClient, save } = signInAs('ada');
+  queryClient.setQueryData(['staff'], ['Ada']);
+  await save();
+  expect(await AsyncStorage.getAllKeys()).toHaveLength(1);
+  useSessionStore.setState({ status: 'signedOut', identity: null });
+  await save();
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});

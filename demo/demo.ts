@@ -7,6 +7,7 @@ import { readSettings, type Settings } from '../server/src/settings';
 import { drawBasemap } from './basemap/basemap';
 import { Phone } from './crew/phone';
 import { replay, scheduleReplay } from './replay';
+import { seedAddresses } from './seed/addresses';
 import { MORNING_MS, seedCrew } from './seed/crew';
 import { openShop, type Shop } from './seed/shop';
 import { Timeline } from './timeline';
@@ -48,7 +49,10 @@ export async function startDemo({ env, folder, recording, say }: DemoOptions): P
   const server = await startServer({ settings, clock: timeline });
   try {
     const shop = await openShop(server.url, timeline.now);
-    if (town) await seedCrew(shop, town, timeline);
+    if (town) {
+      await seedAddresses(server.services.db, town);
+      await seedCrew(shop, town, timeline);
+    }
     if (recording) {
       const phone = new Phone(await shop.hireDriver('Robin Replay'));
       const pings = scheduleReplay(recording, Date.now() + REPLAY_DEPARTS_IN_MS);

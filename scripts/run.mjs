@@ -15,6 +15,7 @@ const COMMANDS = {
   demo: { builds: ['web'], entry: 'demo/main.ts' },
   bench: { builds: ['server', 'web'], entry: 'bench/main.ts' },
   'bench:trails': { entry: 'bench/trails.ts' },
+  'bench:addresses': { entry: 'bench/addresses.ts' },
   build: { entry: 'scripts/build/main.ts' },
   prepare: { entry: 'scripts/build/main.ts' },
   test: { entry: 'scripts/test/main.ts' },

@@ -56,6 +56,13 @@ describe('the demo, started where real data is configured', () => {
     expect(new Set(items.map(({ status }) => status))).toEqual(new Set(JOB_STATUSES));
   });
 
+  it('knows the address of each job', async () => {
+    for (const { lat, lng, address } of (await admin.call('GET', '/jobs')).items) {
+      const found = await admin.call('GET', `/geo/reverse?lat=${lat}&lng=${lng}`);
+      expect(found).toEqual({ lat, lng, address, credit: '' });
+    }
+  });
+
   it('has a morning of history, with stops at the jobs', async () => {
     const { shift, stops, distanceM } = await admin.trail(named('Amara').shift.id);
     expect(Date.now() - Date.parse(shift.startedAt)).toBeGreaterThan(2.5 * HOUR);

@@ -1,4 +1,5 @@
-import { EARTH_RADIUS_M, type Point } from '@service-tracking/domain/geo/distance';
+import { METRES_PER_LAT, metresPerLng } from '@service-tracking/domain/geo/degrees';
+import type { Point } from '@service-tracking/domain/geo/distance';
 import type { BBox } from 'rbush';
 
 /** A place in metres east and north of the market square. Headings are radians from east. */
@@ -14,8 +15,7 @@ export const QUARTER_TURN = Math.PI / 2;
 
 /** Open farmland in the middle of England. */
 const ORIGIN: Point = { lat: 52.42, lng: -0.98 };
-const METRES_PER_LAT = (EARTH_RADIUS_M * Math.PI) / 180;
-const METRES_PER_LNG = METRES_PER_LAT * Math.cos((ORIGIN.lat * Math.PI) / 180);
+const METRES_PER_LNG = metresPerLng(ORIGIN.lat);
 
 export function toPoint({ x, y }: Spot): Point {
   return { lat: ORIGIN.lat + y / METRES_PER_LAT, lng: ORIGIN.lng + x / METRES_PER_LNG };

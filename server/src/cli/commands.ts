@@ -1,4 +1,5 @@
 import type { Command } from './command';
+import { importAddressesCommand } from './importAddresses';
 import { listShopsCommand } from './listShops';
 
-export const commands: Command[] = [listShopsCommand];
+export const commands: Command[] = [importAddressesCommand, listShopsCommand];

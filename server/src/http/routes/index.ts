@@ -1,5 +1,6 @@
 import type { Route } from '../route';
 import { authRoutes } from './auth';
+import { geoRoutes } from './geo';
 import { jobRoutes } from './jobs';
 import { positionRoutes } from './positions';
 import { shiftRoutes } from './shifts';
@@ -14,5 +15,6 @@ export const routes: Route[] = [
   ...shiftRoutes,
   ...positionRoutes,
   ...jobRoutes,
+  ...geoRoutes,
   ...trailRoutes,
 ];

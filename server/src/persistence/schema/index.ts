@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './addresses';
 export * from './installation';
 export * from './jobs';
 export * from './shifts';

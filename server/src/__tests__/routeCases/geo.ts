@@ -1,0 +1,9 @@
+import { EVERY_ROLE, type RouteCases } from './routeCase';
+
+const cases: RouteCases = {
+  'GET /geo/reverse': {
+    allowed: EVERY_ROLE,
+    request: async () => ({ path: '/geo/reverse?lat=41.01&lng=28.98' }),
+  },
+};
+export default cases;

@@ -8,7 +8,7 @@ import {
   type SessionEndReason,
 } from '../store/sessionStore';
 import { signedOutError, toApiError } from './apiError';
-import { createTransport } from './transport';
+import { createTransport, STUCK_MS } from './transport';
 
 const END_REASON_BY_CODE: Partial<Record<string, SessionEndReason>> = {
   removed: 'removed',
@@ -16,7 +16,7 @@ const END_REASON_BY_CODE: Partial<Record<string, SessionEndReason>> = {
 };
 
 const transport = createTransport();
-const refreshesByStaffId = new Map<string, Promise<void>>();
+const refreshesByStaffId = new Map<string, { done: Promise<void>; startedAt: number }>();
 
 /** The bearer token of this user. Rejects with an ApiError, also if they are no longer signed in. */
 export async function getAccessToken(staffId = currentStaffId()): Promise<string> {
@@ -29,13 +29,7 @@ export async function renewAccessToken(
   staffId = currentStaffId(),
 ): Promise<string> {
   if (staffId === null || staffId !== currentStaffId()) throw signedOutError();
-  if ([null, refusedToken].includes(heldToken(staffId))) {
-    const running =
-      refreshesByStaffId.get(staffId) ??
-      refresh(staffId).finally(() => refreshesByStaffId.delete(staffId));
-    refreshesByStaffId.set(staffId, running);
-    await running;
-  }
+  if ([null, refusedToken].includes(heldToken(staffId))) await sharedRefresh(staffId);
   const token = heldToken(staffId);
   if (token === null) throw signedOutError();
   return token;
@@ -45,17 +39,30 @@ function heldToken(staffId: string | null): string | null {
   return staffId === currentStaffId() ? useSessionStore.getState().accessToken : null;
 }
 
+function sharedRefresh(staffId: string): Promise<void> {
+  const running = refreshesByStaffId.get(staffId);
+  if (running && performance.now() - running.startedAt < STUCK_MS) return running.done;
+  const done = refresh(staffId)
+    .catch((error: unknown) => Promise.reject(toApiError(error)))
+    .finally(() => refreshesByStaffId.delete(staffId));
+  refreshesByStaffId.set(staffId, { done, startedAt: performance.now() });
+  return done;
+}
+
 async function refresh(staffId: string): Promise<void> {
+  // Always the stored token: using a successor that never reached the disk would void it.
+  const refreshToken = await readRefreshToken(staffId);
+  if (refreshToken === null) return endSession(staffId, 'expired');
   try {
-    // Always the stored token: using a successor that never reached the disk would void it.
-    const refreshToken = await readRefreshToken(staffId);
-    if (refreshToken === null) throw signedOutError();
     const { data } = await transport.post('/auth/refresh', { refreshToken });
-    await renewSession(sessionSchema.parse(data));
+    await renewSession(sessionSchema.parse(data), refreshToken);
   } catch (cause) {
-    const error = toApiError(cause);
-    const endReason = error.status === 401 && END_REASON_BY_CODE[error.code];
-    if (endReason) await endSession(staffId, endReason);
-    throw error;
+    const { status, code } = toApiError(cause);
+    const endReason = status === 401 && END_REASON_BY_CODE[code];
+    // The refusal of a token that has been replaced meanwhile says nothing about the session.
+    if (endReason && (await readRefreshToken(staffId)) === refreshToken) {
+      await endSession(staffId, endReason);
+    }
+    throw cause;
   }
 }

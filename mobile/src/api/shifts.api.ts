@@ -1,3 +1,4 @@
+import { SECOND } from '@service-tracking/domain/common/time';
 import {
   pingReceiptSchema,
   type PingReceipt,
@@ -35,5 +36,6 @@ export async function postPings(asStaffId: string, body: PingUpload): Promise<Pi
 /** The server's clock, from the Date header. Null if a proxy has taken that away. */
 export async function fetchServerTime(): Promise<number | null> {
   const { headers } = await apiClient.get('/health', { asStaffId: null });
-  return Date.parse(headers.date) || null;
+  // The header drops the fraction of its second.
+  return Date.parse(headers.date) + SECOND / 2 || null;
 }

@@ -5,6 +5,9 @@ import { serverUrl } from './serverUrl';
 
 export const REQUEST_TIMEOUT_MS = 20 * SECOND;
 
+/** A request can outlast its own time-out when the system suspends the app. Another then takes over. */
+export const STUCK_MS = 3 * REQUEST_TIMEOUT_MS;
+
 /** Talks to our server as nobody. It yields only JSON replies, and fails only with ApiError. */
 export function createTransport(): AxiosInstance {
   const transport = create({ baseURL: serverUrl, timeout: REQUEST_TIMEOUT_MS });

@@ -24,11 +24,11 @@ export async function record(
   const inOrder = readings.filter(isUsable).sort((a, b) => a.stamp - b.stamp);
   const newest = inOrder.at(-1);
   if (!shift || !newest) return null;
-  state.fixClock = observeStamp(state.fixClock, newest.stamp, moment.wallTime);
+  shift.fixClock = observeStamp(shift.fixClock, newest.stamp, moment.wallTime);
 
   let newestFix: Fix | null = null;
   for (const reading of inOrder) {
-    const ageMs = ageOfFix(state.fixClock, reading.stamp, moment.wallTime);
+    const ageMs = ageOfFix(shift.fixClock, reading.stamp, moment.wallTime);
     if (ageMs === null) continue;
     const fix = toFix(reading, moment.now - ageMs);
     // The system's first answer is often a cached fix from before the shift.

@@ -1,13 +1,10 @@
-import { MINUTE } from '@service-tracking/domain/common/time';
 import { toApiError } from '../api/apiError';
+import { STUCK_MS } from '../api/transport';
 import { currentStaffId } from '../store/sessionStore';
 import type { Courier } from './courier';
 import { shiftsOf, type Ledger } from './queue/ledger';
 import type { SteadyClock } from './time/steadyClock';
 import { backOffMs, planErrands } from './uploadPlan';
-
-/** A request can outlast its own time-out when the system suspends the app. */
-const STUCK_MS = MINUTE;
 
 interface Run {
   stepStartedAt: number;

@@ -10,7 +10,8 @@ import { secretStore } from './secretStore';
 import { storedValue } from './storage';
 
 /** `signed_out` is the user's own doing; the other two need explaining on the Sign in screen. */
-export type SessionEndReason = 'signed_out' | 'expired' | 'removed';
+const endReasonSchema = z.enum(['signed_out', 'expired', 'removed']);
+export type SessionEndReason = z.infer<typeof endReasonSchema>;
 
 export interface SessionState {
   status: 'restoring' | 'signedIn' | 'signedOut';
@@ -36,6 +37,8 @@ const storedCredential = storedValue(
   z.object({ staffId: z.string(), refreshToken: z.string() }),
   secretStore,
 );
+// A session can end in a pocket, long before anyone opens the app to read why.
+const storedEndReason = storedValue('session.endReason', endReasonSchema);
 const changes = new Mutex();
 
 export function currentStaffId(): string | null {
@@ -47,7 +50,8 @@ export function restoreSession(): Promise<void> {
   return changes.runExclusive(async () => {
     if (useSessionStore.getState().status !== 'restoring') return;
     const identity = await storedIdentity.read();
-    useSessionStore.setState({ status: identity ? 'signedIn' : 'signedOut', identity });
+    const endReason = identity ? null : await storedEndReason.read();
+    useSessionStore.setState({ status: identity ? 'signedIn' : 'signedOut', identity, endReason });
   });
 }
 
@@ -77,14 +81,24 @@ export async function readRefreshToken(staffId: string): Promise<string | null> 
   return credential?.staffId === staffId ? credential.refreshToken : null;
 }
 
+/** A late reply must not replace a newer token, which another tab or a later try has stored. */
+async function replaceRefreshToken(
+  staffId: string,
+  usedToken: string,
+  refreshToken: string,
+): Promise<void> {
+  if ((await readRefreshToken(staffId)) !== usedToken) return;
+  await storedCredential.write({ staffId, refreshToken });
+}
+
 /** Takes the server's reply to a refresh. */
-export async function renewSession(session: Session): Promise<void> {
+export async function renewSession(session: Session, usedToken: string): Promise<void> {
   const { accessToken, refreshToken, ...identity } = session;
   const staffId = identity.staff.id;
   await changes.runExclusive(async () => {
     if (currentStaffId() !== staffId) return;
     // A failed write loses nothing: the stored token works until its successor has been used.
-    await storedCredential.write({ staffId, refreshToken }).catch(() => {});
+    await replaceRefreshToken(staffId, usedToken, refreshToken).catch(() => {});
     useSessionStore.setState({ accessToken });
   });
   await updateIdentity(identity);
@@ -96,6 +110,8 @@ export function endSession(staffId: string, endReason: SessionEndReason): Promis
     if (currentStaffId() !== staffId) return;
     // Another browser tab may have signed someone else in meanwhile.
     if ((await storedIdentity.read())?.staff.id === staffId) {
+      // A full disk may cost the reason, but not the sign-out.
+      await storedEndReason.write(endReason).catch(() => {});
       await storedIdentity.remove();
       // Without the identity the credential is never read, so a locked keychain may keep it.
       await storedCredential.remove().catch(() => {});

@@ -36,6 +36,8 @@ const shiftRecordSchema = z.object({
   /** The latest long stretch without fixes. */
   gap: z.object({ from: z.number(), to: z.number() }).nullable(),
   mocked: z.boolean(),
+  /** Learnt anew in each shift, or the cached fixes of two shifts could vouch for each other. */
+  fixClock: fixClockSchema,
 });
 export type ShiftRecord = z.infer<typeof shiftRecordSchema>;
 
@@ -44,7 +46,6 @@ const ledgerSchema = z.object({
   /** Oldest first. A shift stays until it has ended and the server has all of it. */
   shifts: z.array(shiftRecordSchema),
   lastStop: z.object({ staffId: z.string(), reason: stopReasonSchema }).nullable(),
-  fixClock: fixClockSchema,
   /** Set while uploads fail. */
   backOff: z.object({ failures: z.number(), until: z.number() }).nullable(),
 });
@@ -65,6 +66,7 @@ export function newShiftRecord(id: string, staffId: string, startedAt: number): 
     lastUploadAt: null,
     gap: null,
     mocked: false,
+    fixClock: AGREEING_FIX_CLOCK,
   };
 }
 
@@ -112,7 +114,6 @@ export class Ledger {
         version: 1,
         shifts: [],
         lastStop: null,
-        fixClock: AGREEING_FIX_CLOCK,
         backOff: null,
       }
     );

@@ -1,0 +1,133 @@
+import { HOUR, MINUTE, SECOND } from '@service-tracking/domain/common/time';
+import { describe, expect, test } from 'vitest';
+import { serverForFile } from '../../server/src/__tests__/support/testServer';
+import { Phone } from './support/phone';
+import { along, World } from './support/world';
+
+const server = await serverForFile();
+
+async function hireWith(settings: Partial<Phone>) {
+  const world = new World(server);
+  const hired = await world.hire(Object.assign(new Phone(world), settings));
+  async function expectStoredAt(trueTimes: number[], toleranceMs = 2 * SECOND) {
+    const { pings } = await hired.stored();
+    expect(pings).toHaveLength(trueTimes.length);
+    const errors = pings.map(({ at }, index) => Math.abs(at - trueTimes[index]));
+    expect(Math.max(...errors)).toBeLessThanOrEqual(toleranceMs);
+  }
+  return { ...hired, world, expectStoredAt };
+}
+
+describe.each([
+  ['slow', -3 * HOUR],
+  ['fast', 3 * HOUR],
+])("the phone's clock is 3 hours %s", (_name, clockAheadMs) => {
+  test('its pings read as fresh', async () => {
+    const { world, phone, expectStoredAt } = await hireWith({ clockAheadMs });
+    await phone.goOnShift();
+    await expectStoredAt(await world.drive(phone, 4));
+  });
+
+  test.each(['running', 'dead'])(
+    'and is corrected while pings wait and the app is %s',
+    async (app) => {
+      const { world, phone, expectStoredAt, stored } = await hireWith({ clockAheadMs });
+      phone.network.fate = 'offline';
+      const startedAt = world.now;
+      await phone.goOnShift();
+      const before = await world.drive(phone, 10);
+      if (app === 'dead') phone.kill();
+      phone.clockAheadMs = 0;
+      const after = await world.drive(phone, 10, 2000);
+      await phone.reconnect();
+
+      // Nothing measures the 15 s for which a dead app's clock was also being put back.
+      const toleranceMs = app === 'dead' ? 16 * SECOND : 2 * SECOND;
+      await expectStoredAt([...before, ...after], toleranceMs);
+      expect(Math.abs((await stored()).shifts[0].startedAt - startedAt)).toBeLessThan(toleranceMs);
+      expect(Math.abs(phone.status.shift!.startedAt - startedAt)).toBeLessThan(toleranceMs);
+    },
+  );
+
+  test('and fixes carry satellite time', async () => {
+    const { world, phone, expectStoredAt } = await hireWith({
+      clockAheadMs,
+      satelliteStamps: true,
+    });
+    await phone.goOnShift();
+    // The first cannot be told from a cached fix.
+    const [, ...times] = await world.drive(phone, 5);
+    phone.kill();
+    times.push(...(await world.drive(phone, 3, 2000)));
+    phone.clockAheadMs = 0;
+    times.push(...(await world.drive(phone, 3, 4000)));
+    await expectStoredAt(times);
+  });
+
+  test.each([false, true])(
+    'a cached fix from home is not sent (satellite time: %s)',
+    async (satelliteStamps) => {
+      const { world, phone } = await hireWith({ clockAheadMs, satelliteStamps });
+      const leftHomeAt = world.now - HOUR;
+      await phone.goOnShift();
+      for (let repeat = 0; repeat < 3; repeat++) {
+        await phone.sight({ ...along(-9000), ageMs: world.now - leftHomeAt });
+        await world.pass(15 * SECOND);
+      }
+      expect(phone.network.requestsTo('/pings')).toEqual([]);
+      expect(phone.status).toMatchObject({ waitingPings: 0, newestFix: null });
+    },
+  );
+});
+
+test('a cached fix from home, taken just before the shift began', async () => {
+  const { world, phone, expectStoredAt } = await hireWith({});
+  await phone.goOnShift();
+  await phone.sight({ ...along(-9000), ageMs: 3 * SECOND });
+  expect(phone.network.requestsTo('/pings')).toEqual([]);
+  await expectStoredAt(await world.drive(phone, 1));
+});
+
+test('two shifts that each begin with an equally old cached fix send neither', async () => {
+  const { world, phone, stored } = await hireWith({});
+  for (let shift = 0; shift < 2; shift++) {
+    await phone.goOnShift();
+    await phone.sight({ ...along(-9000), ageMs: HOUR });
+    await phone.goOffShift();
+    await world.pass(MINUTE);
+  }
+  expect((await stored()).pings).toEqual([]);
+});
+
+test('hours of deep sleep are told from a change of the clock in the same dead zone', async () => {
+  const { world, phone, expectStoredAt } = await hireWith({ clockAheadMs: -HOUR });
+  phone.network.fate = 'offline';
+  await phone.goOnShift();
+  const times = await world.drive(phone, 3);
+  world.jump(3 * HOUR);
+  phone.sleptMs += 3 * HOUR;
+  times.push(...(await world.drive(phone, 3, 1000)));
+  phone.clockAheadMs = 0;
+  times.push(...(await world.drive(phone, 3, 2000)));
+  await phone.reconnect();
+  await expectStoredAt(times);
+});
+
+test('fixes that the system held back keep the time when they were taken', async () => {
+  const { world, phone, expectStoredAt } = await hireWith({});
+  await phone.goOnShift();
+  world.jump(20 * MINUTE);
+  const ages = [15 * MINUTE, 9 * MINUTE, 5 * MINUTE];
+  await phone.sight(...ages.map((ageMs) => ({ ...along(0), ageMs })).reverse());
+  await expectStoredAt(ages.map((ageMs) => world.now - ageMs));
+});
+
+test('putting the clock back does not lengthen a shift past 14 hours', async () => {
+  const { world, phone } = await hireWith({});
+  phone.network.fate = 'offline';
+  await phone.goOnShift();
+  await world.drive(phone, 13, 0, HOUR);
+  phone.clockAheadMs = -5 * HOUR;
+  await world.drive(phone, 1, 0, HOUR + SECOND);
+  expect(phone.service).toBe('none');
+});

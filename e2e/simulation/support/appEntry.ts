@@ -1,0 +1,13 @@
+// What a simulated process loads: the app's own entry for sharing, and what its screens call.
+import '../../../mobile/src/location/register';
+
+export { apiClient } from '../../../mobile/src/api/client';
+export { problemsOf } from '../../../mobile/src/location/problems';
+export { sharing } from '../../../mobile/src/location/sharing';
+export { isSwitchedOn, useShiftStatus } from '../../../mobile/src/location/shiftStatus';
+export { signOut } from '../../../mobile/src/location/signOut';
+export {
+  beginSession,
+  restoreSession,
+  useSessionStore,
+} from '../../../mobile/src/store/sessionStore';

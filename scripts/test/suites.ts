@@ -40,4 +40,8 @@ export const SUITES = {
     await build('web');
     return vitest('browser', { CHROMIUM_PATH: chromium });
   },
+  async package() {
+    await build('web');
+    await vitest('package');
+  },
 } satisfies Record<string, Suite>;

@@ -10,8 +10,12 @@ export async function buildProgram() {
 }
 
 /** Runs the built program with only these settings. It is killed when the test ends. */
-export function runProgram(env: Record<string, string>, args: string[] = []) {
-  const child = spawn(process.execPath, [fromRoot('dist/server/main.mjs'), ...args], {
+export function runProgram(
+  env: Record<string, string>,
+  args: string[] = [],
+  program = fromRoot('dist/server/main.mjs'),
+) {
+  const child = spawn(process.execPath, [program, ...args], {
     env: { PORT: '0', ...env },
   });
   const output = { stdout: '', stderr: '' };

@@ -1,0 +1,40 @@
+import { exec } from 'node:child_process';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { expect, onTestFinished, test } from 'vitest';
+import { dependencies, name, version } from '../../package.json';
+import { ROOT } from '../../scripts/paths';
+import server from '../../server/package.json';
+import { TestClient } from '../../server/src/__tests__/support/testClient';
+import { TestClock } from '../../server/src/__tests__/support/testClock';
+import { runProgram } from '../../server/src/__tests__/support/testProgram';
+import { newShopRequest } from '../../server/src/__tests__/support/testServer';
+
+const shell = (command, cwd) => promisify(exec)(command, { cwd });
+
+test('what stays outside the bundle has the version that the tests ran on', () => {
+  expect(server.dependencies).toMatchObject(dependencies);
+});
+
+test('the packed program serves the API and the web app outside the checkout', async () => {
+  const folder = await mkdtemp(join(tmpdir(), 'service-tracking-package-'));
+  onTestFinished(() => rm(folder, { recursive: true }));
+  await shell(`npm pack "${ROOT}"`, folder);
+  await shell(`npm install --prefix . --prefer-offline --no-audit ${name}-${version}.tgz`, folder);
+
+  const program = join(folder, 'node_modules/.bin/service-tracking');
+  const url = await runProgram({ DATA_DIR: join(folder, 'data') }, [], program).ready();
+
+  const anyone = new TestClient(url, new TestClock());
+  const session = await anyone.ok('POST', '/auth/create-shop', newShopRequest());
+  expect(session.staff.role).toBe('admin');
+
+  const page = await (await fetch(`${url}/app/`)).text();
+  const [, script] = /<script src="([^"]+)"/.exec(page);
+  for (const path of [script, '/app/maplibre/maplibre-gl-worker.mjs']) {
+    const { status, headers } = await fetch(url + path, { headers: { 'accept-encoding': 'br' } });
+    expect([path, status, headers.get('content-encoding')]).toEqual([path, 200, 'br']);
+  }
+}, 600_000);

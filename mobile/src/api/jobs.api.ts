@@ -2,8 +2,12 @@ import { MAX_PAGE_SIZE, type Page } from '@service-tracking/domain/common/fields
 import type { Job, JobQuery, UpdateJobRequest } from '@service-tracking/domain/jobs/schemas';
 import { apiClient } from './client';
 
-export async function getJobPage(query: Partial<JobQuery>): Promise<Page<Job>> {
-  return (await apiClient.get<Page<Job>>('/jobs', { params: query })).data;
+export async function getJobPage(params: {
+  view: JobQuery['view'];
+  cursor?: string;
+  limit?: number;
+}): Promise<Page<Job>> {
+  return (await apiClient.get<Page<Job>>('/jobs', { params })).data;
 }
 
 /** Every page of a view. */

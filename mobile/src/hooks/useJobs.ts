@@ -27,7 +27,6 @@ export function useJobs(view: 'map' | 'open'): UseQueryResult<Job[], ApiError> {
   });
 }
 
-/** Needs a connection, and says so at once instead of waiting for one. */
 export function useUpdateJob(): UseMutationResult<
   Job,
   ApiError,
@@ -36,7 +35,6 @@ export function useUpdateJob(): UseMutationResult<
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: ({ id, ...change }) => updateJob(id, change),
-    networkMode: 'always',
     onSuccess: (saved) =>
       queryClient.setQueriesData<Job[]>({ queryKey: jobKeys.lists }, (jobs) =>
         jobs?.map((job) => (job.id === saved.id ? saved : job)),

@@ -3,6 +3,7 @@ import {
   mdiBriefcaseOutline,
   mdiCogOutline,
   mdiMapMarkerPath,
+  mdiMapOutline,
 } from '@mdi/js';
 import {
   createBottomTabNavigator,
@@ -15,6 +16,7 @@ import { useIdentity } from '../hooks/useIdentity';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { JobsScreen } from '../screens/jobs/JobsScreen';
 import { MyDayScreen } from '../screens/trail/MyDayScreen';
+import { StaffMapScreen } from '../screens/map/StaffMapScreen';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
@@ -30,6 +32,13 @@ export function RoleTabs(): ReactElement {
   const { role } = useIdentity().staff;
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(bar) => <TabBar {...bar} />}>
+      {role === 'admin' && (
+        <Tabs.Screen
+          name="Map"
+          component={StaffMapScreen}
+          options={tab(t('tabs.map'), mdiMapOutline)}
+        />
+      )}
       {role === 'technician' && (
         <Tabs.Screen
           name="Jobs"

@@ -12,6 +12,7 @@ export interface BaseLook {
 const PARTS: [RegExp, keyof MapColors][] = [
   [/_halo$/, 'land'],
   [/label/, 'label'],
+  [/(minor|other).*casing/, 'district'],
   [/casing/, 'roadEdge'],
   [/major|highway|link/, 'mainRoad'],
   [/minor|other|runway|pier/, 'street'],
@@ -32,7 +33,7 @@ function flavorOf(scheme: BaseLook['scheme']): Flavor {
 }
 
 /** With no glyph server, MapLibre draws labels in these fonts of the browser. */
-const FONTS = ['system-ui', 'sans-serif'];
+const FONTS = ['-apple-system', 'Roboto', 'Helvetica', 'Arial'];
 
 /** Icons need a sprite sheet. Layers that are mainly icons go, and the rest keep their text. */
 function withoutIcons(layer: LayerSpecification): LayerSpecification[] {

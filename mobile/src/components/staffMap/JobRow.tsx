@@ -1,0 +1,59 @@
+import type { Job } from '@service-tracking/domain/jobs/schemas';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useClock } from '../../hooks/useClock';
+import { spacing } from '../../theme';
+import { Pill, Text, Touchable } from '../common';
+import { JobStatusPill } from '../jobStatus/JobStatusPill';
+import { JobGlyph } from './JobGlyph';
+import { usePanelStyles } from './panelStyles';
+import type { OnSelect } from './selection';
+import { useScheduledText } from './useScheduledText';
+
+export function JobSummary({ job, whole }: { job: Job; whole?: boolean }): ReactElement {
+  const { t } = useTranslation('map');
+  const when = useScheduledText(job);
+  const notBegun = job.status === 'assigned' || job.status === 'en_route';
+  const overdue = useClock((now) => notBegun && now > Date.parse(job.scheduledAt));
+  const lines = whole ? undefined : 1;
+  return (
+    <View style={styles.summary}>
+      <JobGlyph status={job.status} size={42} />
+      <View style={styles.texts}>
+        <Text variant="strong" numberOfLines={lines}>
+          {job.title}
+        </Text>
+        <Text variant="caption" tone="muted" numberOfLines={lines}>
+          {job.address}
+        </Text>
+        <Text variant="caption" tone="muted" numberOfLines={lines}>
+          {t('jobs.whenAndWho', { when, who: job.assigneeName })}
+        </Text>
+        <View style={styles.pills}>
+          <JobStatusPill status={job.status} />
+          {overdue && <Pill label={t('jobs.overdue')} accent="red" />}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+export const JobRow = memo(function JobRow({ job, onSelect }: { job: Job; onSelect: OnSelect }) {
+  const panel = usePanelStyles();
+  return (
+    <Touchable
+      onPress={() => onSelect({ kind: 'job', id: job.id })}
+      testID={`row-${job.id}`}
+      style={panel.card}
+    >
+      <JobSummary job={job} />
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', gap: 14 },
+  texts: { flex: 1, gap: 1 },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: spacing.xs },
+});

@@ -1,0 +1,48 @@
+import { toIso } from '@service-tracking/domain/common/time';
+import type { KnownPositions } from '@service-tracking/domain/positions/merge';
+import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { feedPositions } from '../api/livePositions';
+import { serverNow, setServerTime } from '../store/clock';
+import { createPositionsStore, type PositionsStore } from '../store/positionsStore';
+import { useIsForeground } from './useIsForeground';
+import { jobKeys } from './useJobs';
+
+/** A copy lies in the query cache, which is kept on disk, so the map can be read offline. */
+const SAVED_KEY = ['positions'];
+
+interface Saved {
+  known: KnownPositions;
+  serverTime: string;
+  deviceTime: number;
+}
+
+/** The technicians' positions, kept current while the app is in front. */
+export function useLivePositions(): PositionsStore {
+  const [store] = useState(createPositionsStore);
+  const queryClient = useQueryClient();
+  const restoring = useIsRestoring();
+  const foreground = useIsForeground();
+
+  useEffect(() => {
+    const saved = queryClient.getQueryData<Saved>(SAVED_KEY);
+    if (!saved || store.getState().known) return;
+    store.setState({ known: saved.known });
+    setServerTime(saved.serverTime, saved.deviceTime);
+  }, [queryClient, restoring, store]);
+
+  useEffect(() => {
+    if (!foreground) return;
+    return feedPositions(store, {
+      onJobsStale: () => void queryClient.invalidateQueries({ queryKey: jobKeys.all }),
+      onCurrent() {
+        const { known } = store.getState();
+        if (!known) return;
+        const clocks = { serverTime: toIso(serverNow()), deviceTime: Date.now() };
+        queryClient.setQueryData<Saved>(SAVED_KEY, { known, ...clocks });
+      },
+    });
+  }, [foreground, queryClient, store]);
+
+  return store;
+}

@@ -60,7 +60,8 @@ if (command.entry === SERVER) env.DATA_DIR ||= join(ROOT, 'data');
 process.chdir(typedIn);
 
 // The command runs in this very process, so signals and the exit code need no passing on.
-// For the same reason package.json says `exec`. What follows its `||` is for Windows, which has none.
+// For the same reason package.json has sh `exec` it. The `env _=\&` there means nothing to sh, while
+// cmd.exe, which has no `exec`, reads the `&` as the start of the next command.
 const entry = join(ROOT, command.entry);
 process.argv = [process.execPath, entry, ...args];
 if (entry.endsWith('.ts')) (await import('tsx/esm/api')).register();

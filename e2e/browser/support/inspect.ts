@@ -5,6 +5,10 @@ import { fromRoot } from '../../../scripts/paths';
 
 /** Half-faded text would fail the contrast check, and spoil a picture. */
 async function finishFading(page: Page): Promise<void> {
+  // A modal is in the page before it starts to fade in, and takes its role once it has finished.
+  await page.waitForFunction(
+    () => !document.querySelector('[aria-modal]') || document.querySelector('[role=dialog]'),
+  );
   await page.waitForFunction(() =>
     document
       .getAnimations()

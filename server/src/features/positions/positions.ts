@@ -2,8 +2,9 @@ import { toIso } from '@service-tracking/domain/common/time';
 import type { MarkerState } from '@service-tracking/domain/positions/marker';
 import type { Positions, Technician } from '@service-tracking/domain/positions/schemas';
 import { MAX_SHIFT_MS, RETENTION_MS } from '@service-tracking/domain/shifts/limits';
+import { inGroups } from '../../common/inGroups';
 import { preparedQuery } from '../../persistence/database';
-import type { Services } from '../services';
+import { perServer, type Services } from '../services';
 import { toShift } from '../shifts/shiftRows';
 
 interface TechnicianRow extends Pick<
@@ -65,10 +66,28 @@ function toTechnician(row: TechnicianRow, now: number): Technician {
   };
 }
 
-export async function readPositions({ db, clock }: Services, shopId: string): Promise<Positions> {
+async function readShop({ db, clock }: Services, shopId: string): Promise<Positions> {
   const rows = await selectAll(db, shopId);
   const now = clock.now();
   return { serverTime: toIso(now), technicians: rows.map((row) => toTechnician(row, now)) };
+}
+
+/** Those who wait for one shop share a read. It begins after they asked, so it is never stale. */
+const sharedRead = perServer((services) =>
+  inGroups(256, (shopIds: string[]) => {
+    const reads = new Map<string, Promise<Positions>>();
+    return Promise.all(
+      shopIds.map((shopId) => {
+        const read = reads.get(shopId) ?? readShop(services, shopId);
+        reads.set(shopId, read);
+        return read;
+      }),
+    );
+  }),
+);
+
+export function readPositions(services: Services, shopId: string): Promise<Positions> {
+  return sharedRead(services)(shopId);
 }
 
 export async function readTechnicians(

@@ -1,5 +1,5 @@
 import type { ConfigContext, ExpoConfig } from 'expo/config';
-import { withInfoPlist } from 'expo/config-plugins';
+import { AndroidConfig, withAndroidManifest, withInfoPlist } from 'expo/config-plugins';
 
 const android = (...names: string[]): string[] => names.map((name) => `android.permission.${name}`);
 
@@ -9,7 +9,7 @@ export default function configure({ config }: ConfigContext): ExpoConfig {
   const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY?.trim();
   checkServerAddress();
 
-  return withoutBackgroundFetch({
+  const configured: ExpoConfig = {
     ...(config as ExpoConfig),
     android: {
       ...config.android,
@@ -45,7 +45,8 @@ export default function configure({ config }: ConfigContext): ExpoConfig {
       ...config.extra,
       mapsKeyFor: { android: !!androidGoogleMapsApiKey, ios: !!iosGoogleMapsApiKey },
     },
-  });
+  };
+  return withMonitoringFlag(withoutBackgroundFetch(configured));
 }
 
 /** A release with no address, or a plain one that phones refuse, would install and never connect. */
@@ -57,6 +58,16 @@ function checkServerAddress(): void {
       `Set EXPO_PUBLIC_API_URL to the server's https:// address for a ${profile} build.`,
     );
   }
+}
+
+/** Google Play requires this of an app that monitors employees. */
+function withMonitoringFlag(config: ExpoConfig): ExpoConfig {
+  const { addMetaDataItemToMainApplication, getMainApplicationOrThrow } = AndroidConfig.Manifest;
+  return withAndroidManifest(config, (manifest) => {
+    const application = getMainApplicationOrThrow(manifest.modResults);
+    addMetaDataItemToMainApplication(application, 'isMonitoringTool', 'enterprise_management');
+    return manifest;
+  });
 }
 
 /** expo-task-manager declares this mode for every app. Ours has no use for it. */

@@ -98,6 +98,13 @@ test('Android makes no backup of queued positions', async () => {
   expect(application.$['android:allowBackup']).toBe('false');
 });
 
+test('Android declares that the app monitors employees', async () => {
+  const [application] = (await manifestIn(inApp('android/app'))).application;
+  expect(application['meta-data']).toContainEqual({
+    $: { 'android:name': 'isMonitoringTool', 'android:value': 'enterprise_management' },
+  });
+});
+
 test('iOS asks for location while in use, and runs in the background for nothing else', async () => {
   const plist = await infoPlist();
   expect(

@@ -137,6 +137,15 @@ describe('on shift', () => {
     expect([(await stored()).pings.length, phone.problems]).toEqual([3, []]);
   });
 
+  test('location that comes on while the app stays open revives a rebooted phone', async () => {
+    phone.reboot();
+    phone.locationOn = false;
+    await phone.open();
+    phone.locationOn = true;
+    await world.pass(3 * MINUTE);
+    expect(phone.service).toBe('running');
+  });
+
   test('a battery saver or a reboot stopped the fixes', async () => {
     const from = world.now;
     phone.reboot();

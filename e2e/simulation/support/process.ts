@@ -76,7 +76,7 @@ export class Process {
         hasStartedLocationUpdatesAsync: native(() => phone.service !== 'none'),
         startLocationUpdatesAsync: native(() => {
           if (!phone.inFront) throw new Error('A service cannot start in the background');
-          phone.service = 'running';
+          phone.service = phone.locationOn ? 'running' : 'halted';
         }),
         stopLocationUpdatesAsync: native(() => {
           if (phone.service === 'none') throw new Error('Task not found');

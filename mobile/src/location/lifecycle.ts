@@ -20,6 +20,7 @@ export class Lifecycle {
   private readonly lock = new Mutex();
   /** A stop that has not reached the disk yet. */
   private wantedStop: StopReason | null = null;
+  private captureInDoubt = false;
 
   constructor(
     private readonly ledger: Ledger,
@@ -52,14 +53,19 @@ export class Lifecycle {
 
   /** Stops the shift if anything says that it must. Returns whether one is still open. */
   review(): Promise<boolean> {
-    return this.lock.runExclusive(() => this.closeIfDue());
+    return this.lock.runExclusive(async () => {
+      const open = await this.closeIfDue();
+      // With location switched off, Android drops the old registration and ignores the new one.
+      const able = capture.canStart() && useShiftStatus.getState().obstacle === null;
+      if (open && able && this.captureInDoubt) await this.startCapture();
+      return open;
+    });
   }
 
   /** Registers with the system again, which forgets after a reboot or a battery saver's sweep. */
-  revive(): Promise<void> {
-    return this.lock.runExclusive(async () => {
-      if ((await this.closeIfDue()) && capture.canStart()) await this.startCapture();
-    });
+  async revive(): Promise<void> {
+    this.captureInDoubt = true;
+    await this.review();
   }
 
   /** Deletes what has been delivered, and what can never be. */
@@ -87,6 +93,7 @@ export class Lifecycle {
       () => true,
       () => false,
     );
+    this.captureInDoubt = !started;
     useShiftStatus.setState({ fault: started ? null : 'capture' });
     return started;
   }

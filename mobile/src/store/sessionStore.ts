@@ -45,10 +45,10 @@ export function currentStaffId(): string | null {
   return useSessionStore.getState().identity?.staff.id ?? null;
 }
 
-/** Loads the last session, once. It needs no screen, network or keychain. */
+/** Loads the stored session, also one begun in another tab. It needs no screen, network or keychain. */
 export function restoreSession(): Promise<void> {
   return changes.runExclusive(async () => {
-    if (useSessionStore.getState().status !== 'restoring') return;
+    if (useSessionStore.getState().status === 'signedIn') return;
     const identity = await storedIdentity.read();
     const endReason = identity ? null : await storedEndReason.read();
     useSessionStore.setState({ status: identity ? 'signedIn' : 'signedOut', identity, endReason });

@@ -54,7 +54,6 @@ const Row = memo(function Row({ episode, isFirst, isLast, isCurrent, onSelect }:
 
   return (
     <Touchable
-      aria-label={words.summary(episode)}
       onPress={() => onSelect(episode)}
       style={[styles.row, isCurrent && { backgroundColor: tint }]}
     >

@@ -15,7 +15,7 @@ interface Props {
   time: number;
   where: Whereabouts | null;
   /** What the camera goes to whenever this changes; null is the whole day. */
-  focus: Episode | null;
+  focus: readonly Episode[] | null;
   onSelect: (episode: Episode) => void;
   style: StyleProp<ViewStyle>;
 }
@@ -32,7 +32,7 @@ export function TrailMap({ timeline, time, where, focus, onSelect, style }: Prop
 
   const show = (episodes: readonly Episode[]): void => map.current?.fit(episodes.flatMap(pointsOf));
   // A trail that grows leaves the camera where it is.
-  const showFocus = useEffectEvent(() => show(focus ? [focus] : timeline));
+  const showFocus = useEffectEvent(() => show(focus ?? timeline));
   useEffect(() => showFocus(), [focus]);
 
   return (

@@ -44,7 +44,7 @@ export const StopMarkers = memo(function StopMarkers(props: StopsProps): ReactEl
       <MapMarker
         key={first.episode.number}
         point={first.point}
-        label={episodes.map(words.summary).join('. ')}
+        label={t('map.stops', { label, details: episodes.map(words.summary).join('; ') })}
         glide={false}
         zIndex={2}
         onPress={() => onSelect(next ?? first.episode)}

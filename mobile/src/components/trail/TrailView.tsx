@@ -23,8 +23,11 @@ export function TrailView({ trail }: { trail: Trail }): ReactElement {
   const wide = useIsWide();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
   const timeline = useMemo(() => timelineOf(trail), [trail]);
-  const [chosen, setChosen] = useState<{ time: number; focus: Episode | null }>();
-  const select = useCallback((focus: Episode) => setChosen({ time: focus.from, focus }), []);
+  const [chosen, setChosen] = useState<{ time: number; focus: Episode[] | null }>();
+  const select = useCallback(
+    (episode: Episode) => setChosen({ time: episode.from, focus: [episode] }),
+    [],
+  );
 
   const last = timeline.at(-1);
   if (!last) {
@@ -73,7 +76,7 @@ export function TrailView({ trail }: { trail: Trail }): ReactElement {
 const styles = StyleSheet.create({
   view: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.lg },
   sideBySide: { flexDirection: 'row-reverse', gap: spacing.md },
-  stage: { flex: 3, gap: spacing.sm },
+  stage: { flex: 3, minHeight: 280, gap: spacing.sm },
   wideStage: { gap: spacing.md },
   map: { flex: 1 },
   side: { width: 380 },

@@ -4,6 +4,8 @@
   margin: 0;
   appearance: none;
   background: none;
+  border-radius: 22px;
+  outline-offset: -5px;
   cursor: pointer;
 }
 

@@ -10,7 +10,7 @@ interface TrailWords {
   hours(episode: Episode): string;
   /** "Drove 4.2 km", "Stop 2", or a stop's job */
   title(episode: Episode): string;
-  /** All of an episode, for a screen reader. */
+  /** Title and hours, for a screen reader. */
   summary(episode: Episode): string;
   /** The answer to "where was she?" */
   place(episode: Episode | undefined): string;
@@ -38,16 +38,8 @@ export function useTrailWords(): TrailWords {
     return t(`timeline.${episode.kind}`, { distance: format.distance(distanceM) });
   }
 
-  function summary(episode: Episode): string {
-    const isJob = episode.kind === 'stop' && episode.stop.job;
-    return t('timeline.row', {
-      title: isJob
-        ? t('timeline.jobStop', { number: episode.number, title: title(episode) })
-        : title(episode),
-      hours: hours(episode),
-      length: format.duration(episode.to - episode.from),
-    });
-  }
+  const summary = (episode: Episode): string =>
+    t('timeline.summary', { title: title(episode), hours: hours(episode) });
 
   function place(episode: Episode | undefined): string {
     if (episode?.kind !== 'stop') return t(`slider.${episode?.kind ?? 'unknown'}`);

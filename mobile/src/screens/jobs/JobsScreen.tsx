@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/common';
 import { ShiftPanel } from '../../components/shift/ShiftPanel';
+import { ArrivalOffer } from '../../components/trail/ArrivalOffer';
 import { useIdentity } from '../../hooks/useIdentity';
 
 export function JobsScreen(): ReactElement {
@@ -9,6 +10,7 @@ export function JobsScreen(): ReactElement {
   const { shop } = useIdentity();
   return (
     <Screen title={t('tabs.jobs')} subtitle={shop.name}>
+      <ArrivalOffer />
       <ShiftPanel />
     </Screen>
   );

@@ -1,0 +1,213 @@
+import { DAY, HOUR, toIso } from '@service-tracking/domain/common/time';
+import { fixAt } from '@service-tracking/domain/pings/__tests__/fixAt';
+import type { Fix } from '@service-tracking/domain/pings/fix';
+import { oneCall } from '@service-tracking/domain/trails/__tests__/days';
+import type { Page } from 'playwright-core';
+import { describe, expect, test } from 'vitest';
+import type { TestMember } from '../../server/src/__tests__/support/testClient';
+import {
+  DESK,
+  expectAccessible,
+  LOOKS,
+  openApp,
+  screenshot,
+  serverForFile,
+  type AppOptions,
+} from './support';
+
+const server = await serverForFile();
+const LONDON = { country: 'GB', timeZone: 'Europe/London', currency: 'GBP' } as const;
+const poll = <T>(read: () => Promise<T>) => expect.poll(read, { timeout: 20_000 });
+
+/** Minutes after 08:00, then metres north and east. The phone is silent from 10:00 to 10:20. */
+const MORNING = [
+  [0, 0, 0],
+  [20, 0, 0],
+  [25, 3000, 0],
+  [30, 3000, 3000],
+  [90, 3000, 3000],
+  [95, 3000, 6000],
+  [100, 0, 6000],
+  [120, 0, 6000],
+  [140, -3000, 3000],
+  [170, -3000, 3000],
+  [175, -3000, 0],
+  [180, 0, 0],
+  [210, 0, 0],
+] as const;
+const morning = MORNING.slice(1).flatMap(([end, north, east], index) => {
+  const [start, fromNorth, fromEast] = MORNING[index]!;
+  const steps = start === 120 ? 1 : north === fromNorth && east === fromEast ? 30 : 20;
+  return Array.from({ length: steps + 1 }, (_, step) => {
+    const part = (a: number, b: number) => a + ((b - a) * step) / steps;
+    return fixAt(part(start, end), part(fromNorth, north), 10, part(fromEast, east));
+  });
+});
+
+async function work(technician: TestMember, fixes: Fix[], { end = true } = {}) {
+  const { id } = await technician.startShift(toIso(fixes[0]!.at));
+  const pings = fixes.map((fix) => ({ ...fix, at: toIso(fix.at) }));
+  await technician.sendPings(id, pings);
+  if (end) await technician.endShift(id, pings.at(-1)!.at);
+  return id;
+}
+
+const moved = (fixes: Fix[], ms: number) => fixes.map((fix) => ({ ...fix, at: fix.at + ms }));
+
+async function teamAtNoon() {
+  server.clock.set(fixAt(240).at);
+  const team = await server.createTeam(LONDON);
+  const { lat, lng } = fixAt(0, 3050, 10, 3000);
+  await team.admin.createJob(team.technician, { lat, lng });
+  await work(team.technician, moved(oneCall, -29 * DAY));
+  await work(team.technician, morning);
+  return team;
+}
+
+function open(options: AppOptions) {
+  const prepare = (page: Page) => page.clock.setSystemTime(server.clock.now());
+  return openApp(server, { prepare, ...options });
+}
+
+function openTrail(admin: TestMember, technician: TestMember, options: AppOptions = {}) {
+  return open({ as: admin, path: `trail/${technician.id}?displayName=Maya%20Okafor`, ...options });
+}
+
+const text = (page: Page, testId: string) => page.getByTestId(testId).textContent();
+const rows = (page: Page) => page.getByRole('group', { name: 'Timeline' }).getByRole('button');
+const linesOf = async (page: Page) =>
+  (await rows(page).allInnerTexts()).map((row) => row.split(/\n+/).join(' | '));
+
+describe("the day's trail", () => {
+  test.for(LOOKS)('shows totals, timeline and stops: $name', async ({ name, ...look }) => {
+    const { admin, technician } = await teamAtNoon();
+    const page = await openTrail(admin, technician, look);
+
+    await poll(() => linesOf(page)).toEqual([
+      '1 | Stop 1 | 08:00 – 08:20 | 20 min',
+      'Drove 3.7 mi | 10 min',
+      '2 | Boiler repair | 08:30 – 09:30 | 1 h',
+      'Drove 3.7 mi | 10 min',
+      '3 | Stop 3 | 09:40 – 10:00 | 20 min',
+      'No signal for at least 2.6 mi | 20 min',
+      '4 | Stop 4 | 10:20 – 10:50 | 30 min',
+      'Drove 3.7 mi | 10 min',
+      '5 | Stop 5 | 11:00 – 11:30 | 30 min',
+    ]);
+    expect(await text(page, 'trail-distance')).toBe('Distance13.8 mi');
+    expect(await text(page, 'trail-driving')).toBe('Driving30 min');
+    await poll(() => page.getByTestId('trail-stop').allTextContents()).toEqual([
+      '1, 5',
+      '2',
+      '3',
+      '4',
+    ]);
+
+    await page.getByRole('slider').fill('70');
+    await expectAccessible(page);
+    await screenshot(page, `trail-${name}`);
+  });
+
+  test('the slider answers "where was she?", and does not guess in a gap', async () => {
+    const { admin, technician } = await teamAtNoon();
+    const page = await openTrail(admin, technician, { viewport: DESK });
+    const slider = page.getByRole('slider', { name: 'Time of day' });
+    const cursor = page.getByTestId('trail-cursor');
+
+    await slider.fill('70');
+    expect(await slider.getAttribute('aria-valuetext')).toBe('09:10: At stop 2: Boiler repair');
+    await poll(async () => {
+      const flag = (await cursor.boundingBox())!;
+      const stop = (await page.getByTestId('trail-stop').getByText('2').boundingBox())!;
+      const apartX = flag.x + flag.width / 2 - (stop.x + stop.width / 2);
+      return Math.hypot(apartX, flag.y + flag.height - (stop.y + stop.height / 2));
+    }).toBeLessThan(8);
+
+    await slider.fill('23');
+    await slider.press('ArrowRight');
+    await page.getByRole('button', { name: 'One minute later' }).click();
+    expect(await text(page, 'trail-reading')).toBe('08:25Driving');
+
+    await slider.fill('130');
+    expect(await text(page, 'trail-reading')).toBe('10:10No signal, so the position is unknown');
+    expect(await cursor.count()).toBe(0);
+  });
+
+  test('a row or a badge goes to its stop, and a shared badge to each in turn', async () => {
+    const { admin, technician } = await teamAtNoon();
+    const page = await openTrail(admin, technician);
+
+    const shop = page.getByTestId('trail-stop').filter({ hasText: '1, 5' });
+    await shop.click();
+    expect(await text(page, 'trail-reading')).toBe('08:00At stop 1');
+    await shop.click();
+    expect(await text(page, 'trail-reading')).toContain('At stop 5');
+    await rows(page).filter({ hasText: 'Stop 3' }).click();
+    expect(await text(page, 'trail-reading')).toContain('At stop 3');
+  });
+
+  test('any shift of the last 30 days can be picked, in kilometres where they are used', async () => {
+    const { admin, technician } = await teamAtNoon();
+    const page = await openTrail(admin, technician, { locale: 'en-IE' });
+
+    await page.getByRole('button', { name: 'Today' }).click();
+    await page.getByRole('dialog').waitFor();
+    await expectAccessible(page);
+    await screenshot(page, 'trail-shifts');
+    await page.getByRole('button', { name: /1 Feb/ }).click();
+    await poll(() => text(page, 'trail-distance')).toBe('Distance6 km');
+  });
+
+  test('a shift on the day the clocks change, or over midnight', async () => {
+    // London's clocks go back at 01:00 UTC on 25 October, and it is already that day in Tokyo.
+    const startedAt = Date.parse('2026-10-24T21:00:00Z');
+    server.clock.set(startedAt + 3 * DAY);
+    const { admin, technician } = await server.createTeam(LONDON);
+    const night = Array.from({ length: 10 }, (_, hour) => ({
+      ...fixAt(0),
+      at: startedAt + hour * HOUR,
+    }));
+    await work(technician, night);
+    const page = await openTrail(admin, technician, { timezoneId: 'Asia/Tokyo' });
+
+    await page.getByRole('button', { name: /Sat,? 24 Oct/ }).waitFor();
+    await poll(() => linesOf(page)).toEqual(['1 | Stop 1 | 22:00 – 06:00 | 9 h']);
+    for (const minute of ['210', '270']) {
+      await page.getByRole('slider').fill(minute);
+      expect(await text(page, 'trail-reading')).toBe('01:30At stop 1');
+    }
+  });
+});
+
+describe('My day', () => {
+  test("shows a technician's own trail and time on site, and no colleague's shift", async () => {
+    const { admin, technician } = await teamAtNoon();
+    await work(await admin.addStaff('technician'), moved(oneCall, 3 * HOUR));
+    const page = await open({ as: technician, path: 'my-day' });
+
+    await poll(() => text(page, 'trail-onSite')).toBe('On site1 h');
+    await page.getByTestId('trail-cursor').waitFor();
+    await expectAccessible(page);
+    await screenshot(page, 'my-day');
+
+    await page.getByRole('button', { name: 'Today' }).click();
+    await poll(() => page.getByRole('dialog').getByText(/–/).allTextContents()).toEqual([
+      '08:00 – 11:30 · 3 h 30 min',
+      '08:00 – 08:50 · 50 min',
+    ]);
+  });
+
+  test('says what to do before the first shift, and catches up when it is opened again', async () => {
+    server.clock.set(fixAt(50).at);
+    const { technician } = await server.createTeam(LONDON);
+    const page = await open({ as: technician, path: 'my-day' });
+    await page.getByText('Go on shift from the Jobs tab').waitFor();
+    await expectAccessible(page);
+
+    await page.getByRole('tab', { name: 'Jobs' }).click();
+    await work(technician, oneCall, { end: false });
+    await page.getByRole('tab', { name: 'My day' }).click();
+    await page.getByText('On shift since 08:00').waitFor();
+    await poll(() => text(page, 'trail-stops')).toBe('Stops2');
+  });
+});

@@ -72,7 +72,8 @@ export class Office {
         this.town.land.limits.contains(toSpot(job)) && Date.parse(job.scheduledAt) < now + HOUR,
     );
     if (later.length === 0) {
-      await this.book(technician.staffId, now + 25 * MINUTE, next ? toSpot(next) : CENTRE);
+      const dueAt = now + this.random.between(15, 45) * MINUTE;
+      await this.book(technician.staffId, dueAt, next ? toSpot(next) : CENTRE);
     }
     return next;
   }

@@ -24,8 +24,6 @@ export interface ShiftStatus {
   newestFix: Fix | null;
   /** Pings on this phone that the server has not answered for. */
   waitingPings: number;
-  /** Whether a start or an end is still to be sent. */
-  waitingChange: boolean;
   uploadsFailing: boolean;
   /** Why the last shift stopped, until the next starts. */
   stopReason: StopReason | null;
@@ -42,7 +40,6 @@ export const useShiftStatus = create<ShiftStatus>(() => ({
   wish: null,
   newestFix: null,
   waitingPings: 0,
-  waitingChange: false,
   uploadsFailing: false,
   stopReason: null,
   obstacle: null,
@@ -74,7 +71,6 @@ export function publishLedger(state: LedgerState, staffId: string | null, moment
       : null,
     ...(!open && { newestFix: null }),
     waitingPings: countWaiting(own),
-    waitingChange: own.some(({ start, end }) => start === 'queued' || end?.sent === false),
     uploadsFailing: own.length > 0 && state.backOff !== null,
     stopReason: state.lastStop?.staffId === staffId ? state.lastStop.reason : null,
   });

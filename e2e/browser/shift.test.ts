@@ -1,0 +1,164 @@
+import type { Page } from 'playwright-core';
+import { expect, test } from 'vitest';
+import { expectAccessible, LOOKS, openApp, PASSWORD, screenshot, serverForFile } from './support';
+
+const server = await serverForFile();
+
+const SHOP_DOOR = { latitude: 41.01, longitude: 28.98, accuracy: 50 };
+// Far enough to be a ping, and near enough for the server to believe it at once.
+const DOWN_THE_ROAD = { ...SHOP_DOOR, latitude: 41.01091 };
+const PATIENT = { timeout: 30_000 };
+
+const toggle = (page: Page, checked?: boolean) =>
+  page.getByRole('switch', { name: 'On shift', checked });
+const banner = (page: Page) => page.getByText('On shift. Sharing while this page is open.');
+
+async function goOnShift(page: Page) {
+  await toggle(page).click();
+  await page.getByRole('button', { name: 'Continue' }).click();
+}
+
+async function denyLocation(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  const { targetInfo } = await session.send('Target.getTargetInfo');
+  await session.send('Browser.setPermission', {
+    browserContextId: targetInfo.browserContextId,
+    permission: { name: 'geolocation' },
+    setting: 'denied',
+  });
+}
+
+async function openAtTheShop(options = {}) {
+  const { admin, technician } = await server.createTeam();
+  const page = await openApp(server, { as: technician, geolocation: SHOP_DOOR, ...options });
+  const row = () => admin.rowOf(technician);
+  const expectSeenAt = ({ latitude }) =>
+    expect.poll(async () => (await row()).position?.lat, PATIENT).toBe(latitude);
+  return { page, technician, row, expectSeenAt };
+}
+
+test('acceptance check 9: with location denied, On shift shows an explanation and sends no pings', async () => {
+  const { page, technician } = await openAtTheShop({
+    geolocation: undefined,
+    prepare: denyLocation,
+  });
+  const posts: string[] = [];
+  page.on(
+    'request',
+    (request) =>
+      /\/(pings|shifts)/.test(request.url()) &&
+      request.method() === 'POST' &&
+      posts.push(request.url()),
+  );
+  await goOnShift(page);
+
+  await page.getByText('Location is not allowed').waitFor();
+  await page.getByText(/Allow location for this site/).waitFor();
+  await toggle(page, false).waitFor();
+  await screenshot(page, 'shift-denied');
+  expect(await banner(page).count()).toBe(0);
+  expect(posts).toEqual([]);
+  expect((await technician.ok('GET', '/shifts')).items).toEqual([]);
+});
+
+test('a shift is shared from the toggle to the toggle, under a banner on every screen', async () => {
+  const { page, row, expectSeenAt } = await openAtTheShop();
+  await goOnShift(page);
+  await expectSeenAt(SHOP_DOOR);
+
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await banner(page).waitFor();
+  await page.reload();
+  await banner(page).waitFor();
+  await page.context().setGeolocation(DOWN_THE_ROAD);
+  await expectSeenAt(DOWN_THE_ROAD);
+
+  await page.getByRole('tab', { name: 'Jobs' }).click();
+  await toggle(page, true).click();
+  await banner(page).waitFor({ state: 'detached' });
+  await expect.poll(async () => (await row()).shift, PATIENT).toBeNull();
+});
+
+test('a browser that stands still goes on getting positions', async () => {
+  const { page, expectSeenAt } = await openAtTheShop({
+    prepare: (page: Page) => page.clock.install(),
+  });
+  await goOnShift(page);
+  await expectSeenAt(SHOP_DOOR);
+  const upload = page.waitForRequest(
+    (request) => request.url().endsWith('/pings') && request.postDataJSON().pings.length > 0,
+  );
+  await page.clock.fastForward('02:05');
+  expect((await upload).postDataJSON().pings).toMatchObject([{ lat: SHOP_DOOR.latitude }]);
+});
+
+test('a shift starts offline, shows what waits, and arrives with the network', async () => {
+  const { page, expectSeenAt } = await openAtTheShop();
+  await toggle(page).waitFor();
+  await page.context().setOffline(true);
+  await goOnShift(page);
+  await page.getByText('1 position', { exact: true }).waitFor();
+  await page.context().setGeolocation(DOWN_THE_ROAD);
+  await page.getByText('2 positions').waitFor();
+  await page.getByText('Not reaching the server').waitFor();
+  await screenshot(page, 'shift-offline');
+
+  await page.context().setOffline(false);
+  await expectSeenAt(DOWN_THE_ROAD);
+  await page.getByText('Nothing', { exact: true }).waitFor();
+});
+
+test('withdrawing the permission ends the shift, and says why', async () => {
+  const { page, technician, expectSeenAt } = await openAtTheShop();
+  await goOnShift(page);
+  await expectSeenAt(SHOP_DOOR);
+  await denyLocation(page);
+  await page.getByText('Your shift ended').waitFor(PATIENT);
+  await expect
+    .poll(async () => (await technician.ok('GET', '/shifts')).items, PATIENT)
+    .toMatchObject([{ endReason: 'permission_lost' }]);
+});
+
+test('a tab that was opened before signing in leaves the shift alone', async () => {
+  const { admin, technician } = await server.createTeam();
+  const oldTab = await openApp(server, { geolocation: SHOP_DOOR });
+  await oldTab.getByRole('button', { name: 'Sign in' }).waitFor();
+  const page = await oldTab.context().newPage();
+  await page.goto('');
+  await page.getByLabel('E-mail').fill(technician.session.email);
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await goOnShift(page);
+  await expect.poll(async () => (await admin.rowOf(technician)).position, PATIENT).not.toBeNull();
+
+  await oldTab.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await banner(oldTab).waitFor();
+  expect((await admin.rowOf(technician)).shift).not.toBeNull();
+});
+
+test('signing out ends the shift', async () => {
+  const { page, technician, expectSeenAt } = await openAtTheShop();
+  await goOnShift(page);
+  await expectSeenAt(SHOP_DOOR);
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('button', { name: 'Sign in' }).waitFor();
+  expect((await technician.ok('GET', '/shifts')).items).toMatchObject([{ endReason: 'sign_out' }]);
+});
+
+test.each(LOOKS)(
+  'the explanation and the panel are accessible: $name',
+  async ({ name, ...look }) => {
+    const { page, expectSeenAt } = await openAtTheShop(look);
+    await toggle(page).click();
+    await page.getByText('Only while this page is open').waitFor();
+    await expectAccessible(page);
+    await screenshot(page, `shift-explanation-${name}`);
+
+    await page.getByRole('button', { name: 'Continue' }).click();
+    await expectSeenAt(SHOP_DOOR);
+    await expectAccessible(page);
+    await screenshot(page, `shift-panel-${name}`);
+  },
+);

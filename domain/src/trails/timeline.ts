@@ -61,9 +61,11 @@ export function totalsOf(timeline: readonly Episode[]): DayTotals {
   };
 }
 
-/** Where the technician was at `time`; null before the first ping and after the last. */
+/** Where the technician was at `time`; null before the first ping's minute and after the last. */
 export function whereAt(timeline: readonly Episode[], time: number): Whereabouts | null {
-  const episode = timeline.findLast(({ from, to }) => from <= time && time <= to);
+  const episode =
+    timeline.findLast(({ from, to }) => from <= time && time <= to) ??
+    timeline.find(({ from }) => time < from && from - time < MINUTE);
   if (!episode) return null;
   if (episode.kind === 'stop') {
     return { episode, position: { lat: episode.stop.lat, lng: episode.stop.lng } };

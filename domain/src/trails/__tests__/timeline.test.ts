@@ -26,6 +26,10 @@ describe('where the technician was', () => {
     expect(at(20)?.episode).toMatchObject({ kind: 'stop', number: 2 });
   });
 
+  it('is known in the minute in which the first ping came', () => {
+    expect(at(-0.7)?.episode).toMatchObject({ kind: 'stop', number: 1 });
+  });
+
   it('is unknown in a gap, and outside the pings', () => {
     expect(at(60)).toMatchObject({ episode: { kind: 'gap' }, position: null });
     expect([at(-1), at(91)]).toEqual([null, null]);

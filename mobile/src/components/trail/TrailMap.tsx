@@ -47,7 +47,9 @@ export function TrailMap({ timeline, time, where, focus, onSelect, style }: Prop
             onSelect={onSelect}
           />
         )}
-        {where?.position && <TimeMarker point={where.position} time={time} />}
+        {where?.position && (
+          <TimeMarker point={where.position} time={time} atStop={where.episode.kind === 'stop'} />
+        )}
       </MapCanvas>
       <View style={styles.corner}>
         <IconButton

@@ -61,8 +61,14 @@ export const StopMarkers = memo(function StopMarkers(props: StopsProps): ReactEl
   });
 });
 
-/** Where the technician was at the slider's time. It stands clear of a stop's badge beneath it. */
-export function TimeMarker({ point, time }: { point: Point; time: number }): ReactElement {
+interface TimeProps {
+  point: Point;
+  time: number;
+  atStop: boolean;
+}
+
+/** Where the technician was at the slider's time. At a stop, it stands behind the number. */
+export function TimeMarker({ point, time, atStop }: TimeProps): ReactElement {
   const { t } = useTranslation('trail');
   const styles = useStyles();
   const clock = useFormat().time(time);
@@ -72,7 +78,7 @@ export function TimeMarker({ point, time }: { point: Point; time: number }): Rea
       label={t('map.cursor', { time: clock })}
       anchor={FOOT}
       glide={false}
-      zIndex={1}
+      zIndex={atStop ? 1 : 3}
       testID="trail-cursor"
     >
       <View style={styles.flagpole}>

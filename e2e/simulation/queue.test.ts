@@ -199,8 +199,17 @@ test('an upload never settles, and two more deliveries overlap it', async () => 
   await world.pass(14 * SECOND);
   await Promise.all(overlapping);
 
-  await world.drive(phone, 4, 600);
-  expect([await storedCount(), phone.status.waitingPings]).toEqual([7, 0]);
+  await world.drive(phone, 5, 600);
+  expect([await storedCount(), phone.status.waitingPings]).toEqual([8, 0]);
+});
+
+test("a shift's end that never settles is sent again, with no delivery to prompt it", async () => {
+  await phone.goOnShift();
+  phone.network.fate = 'never_settles';
+  await phone.goOffShift();
+  phone.network.fate = 'ok';
+  await world.pass(2 * MINUTE);
+  expect((await stored()).shifts[0].endReason).toBe('toggle');
 });
 
 test('a full disk is shown, and going off shift still stops capture and is saved later', async () => {

@@ -31,6 +31,7 @@ export class Uploader {
     const { now } = await this.clock.peek();
     if (this.run && now - this.run.stepStartedAt < STUCK_MS) {
       this.run.lookAgain = true;
+      this.setAlarm(this.run.stepStartedAt + STUCK_MS - now);
       return this.run.done;
     }
     const run: Run = { stepStartedAt: now, lookAgain: false };
@@ -64,12 +65,13 @@ export class Uploader {
     const notBefore = state.backOff?.until ?? 0;
     const errand = errands.find(({ dueAt }) => Math.max(dueAt, notBefore) <= now);
 
-    clearTimeout(this.alarm);
     if (!errand) {
       const dueAt = Math.max(notBefore, Math.min(...errands.map((next) => next.dueAt)));
-      if (errands.length > 0) this.alarm = setTimeout(this.onAlarm, dueAt - now);
+      this.setAlarm(errands.length > 0 ? dueAt - now : null);
       return false;
     }
+    // Off shift, no delivery comes to take over from a request that never settles.
+    this.setAlarm(STUCK_MS);
     try {
       await this.courier.run(errand, await this.clock.readVerified());
       if (state.backOff) await this.ledger.update((draft) => void (draft.backOff = null));
@@ -77,6 +79,11 @@ export class Uploader {
       if (this.run === run) await this.backOff(toApiError(error).retryAfterMs);
     }
     return true;
+  }
+
+  private setAlarm(inMs: number | null): void {
+    clearTimeout(this.alarm);
+    if (inMs !== null) this.alarm = setTimeout(this.onAlarm, inMs);
   }
 
   private async backOff(retryAfterMs: number | null): Promise<void> {

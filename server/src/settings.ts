@@ -17,6 +17,7 @@ const oneOf = <const Options extends readonly [string, ...string[]]>(
     .pipe(z.enum(options, `one of: ${options.join(', ')}`) as z.ZodType<Options[number], string>);
 
 const path = z.string().transform((given) => resolve(given));
+const standInMode = oneOf('accept', 'refuse', 'delay').default('accept');
 const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
 /** Each error text completes the sentence "Set NAME to ...". */
@@ -50,15 +51,40 @@ const settingsSchema = z.object({
       error: 'addresses or ranges with commas between them, such as 127.0.0.1,10.0.0.0/8',
     })
     .optional(),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, error: 'an address such as smtps://user:password@host:465' })
+    .optional(),
+  MAIL_FROM: z.email('an e-mail address such as repairs@example.com').optional(),
+  SMS_GATEWAY_URL: z
+    .url({ protocol: /^https?$/, error: 'an address such as https://sms.example.com/send' })
+    .refine((url) => !/^[^/]*\/\/[^/]*@/.test(url), {
+      error: 'an address without a password, and put that in SMS_GATEWAY_AUTHORIZATION',
+    })
+    .optional(),
+  SMS_GATEWAY_AUTHORIZATION: z
+    .string()
+    .regex(/^[ -~]+$/, 'the value of an Authorization header, such as "Bearer TOKEN"')
+    .optional(),
+  SMS_STAND_IN: standInMode,
+  EMAIL_STAND_IN: standInMode,
+  MESSAGES_PER_DAY: wholeNumber(1, 1_000_000_000).default(500),
   LOG_LEVEL: oneOf('debug', 'info', 'warn', 'error', 'silent').default('info'),
 });
+
+const consistentSettings = settingsSchema.refine(
+  ({ SMTP_URL, MAIL_FROM }) => !SMTP_URL || MAIL_FROM,
+  {
+    path: ['MAIL_FROM'],
+    error: 'the address that e-mail is sent from',
+  },
+);
 
 export type Settings = z.infer<typeof settingsSchema>;
 
 /** Reads the settings from environment variables. An empty one counts as unset. */
 export function readSettings(env: Record<string, string | undefined>): Settings {
   const given = Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined]);
-  const { data, error } = settingsSchema.safeParse(Object.fromEntries(given));
+  const { data, error } = consistentSettings.safeParse(Object.fromEntries(given));
   if (data) return data;
 
   const advice = error.issues.map(({ path, message }) => `Set ${String(path[0])} to ${message}.`);

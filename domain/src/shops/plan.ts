@@ -4,3 +4,18 @@ export const PLANS = ['trial', 'active', 'expired'] as const;
 export type Plan = (typeof PLANS)[number];
 
 export const TRIAL_MS = 14 * DAY;
+
+export interface StoredPlan {
+  plan: Plan;
+  trialEndsAt: number;
+}
+
+/** A trial runs out by itself: nothing has to be written when its time is up. */
+export function planAt({ plan, trialEndsAt }: StoredPlan, now: number): Plan {
+  return plan === 'trial' && now >= trialEndsAt ? 'expired' : plan;
+}
+
+/** A day that has begun counts, so a running trial never shows 0. */
+export function trialDaysLeft(stored: StoredPlan, now: number): number {
+  return planAt(stored, now) === 'trial' ? Math.ceil((stored.trialEndsAt - now) / DAY) : 0;
+}

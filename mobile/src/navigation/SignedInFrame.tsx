@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PlanPrompt } from '../components/billing/PlanPrompt';
 import { Banner } from '../components/common';
 import { SharingBanner } from '../components/shift/SharingBanner';
 import { useIdentityRefresh } from '../hooks/useIdentityRefresh';
@@ -34,6 +35,7 @@ export function SignedInFrame({ children }: { children: ReactNode }): ReactEleme
         )}
       </View>
       <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
+      <PlanPrompt />
     </>
   );
 }

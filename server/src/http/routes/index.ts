@@ -4,6 +4,7 @@ import { geoRoutes } from './geo';
 import { jobRoutes } from './jobs';
 import { positionRoutes } from './positions';
 import { shiftRoutes } from './shifts';
+import { shopRoutes } from './shop';
 import { staffRoutes } from './staff';
 import { systemRoutes } from './system';
 import { trailRoutes } from './trails';
@@ -12,6 +13,7 @@ export const routes: Route[] = [
   ...systemRoutes,
   ...authRoutes,
   ...staffRoutes,
+  ...shopRoutes,
   ...shiftRoutes,
   ...positionRoutes,
   ...jobRoutes,

@@ -1,4 +1,5 @@
 import auth from './auth.json';
+import billing from './billing.json';
 import common from './common.json';
 import shift from './shift.json';
 import staff from './staff.json';
@@ -9,6 +10,7 @@ import trail from './trail.json';
 /** One namespace for each feature. */
 export const en = {
   auth,
+  billing,
   common,
   staff,
   jobStatus,

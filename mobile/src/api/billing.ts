@@ -1,0 +1,19 @@
+import type { Plan } from '@service-tracking/domain/shops/plan';
+import { shopSchema } from '@service-tracking/domain/shops/schemas';
+import { apiClient } from './client';
+import { fetchShop } from './shop.api';
+
+/** How a plan is bought. Each call gives the plan that the server holds afterwards. */
+export interface Billing {
+  status(): Promise<Plan>;
+  purchase(): Promise<Plan>;
+  restore(): Promise<Plan>;
+}
+
+/** The local version: no store is asked, and the server agrees only under `BILLING=local`. */
+export const billing: Billing = {
+  status: async () => (await fetchShop()).plan,
+  purchase: async () => shopSchema.parse((await apiClient.post('/billing/purchase')).data).plan,
+  // There are no receipts: the server's own record is all that can be restored.
+  restore: () => billing.status(),
+};

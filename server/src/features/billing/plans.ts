@@ -1,0 +1,24 @@
+import { planAt } from '@service-tracking/domain/shops/plan';
+import { eq } from 'drizzle-orm';
+import { Failure } from '../../common/failure';
+import type { Db } from '../../persistence/database';
+import { shops } from '../../persistence/schema';
+
+const PLAN_EXPIRED = new Failure(
+  'plan_expired',
+  'plan_expired',
+  "The shop's plan has expired, so new tickets and jobs cannot be created",
+);
+
+/** For creating a ticket or a job, after the check for a repeat. Expiry blocks nothing else. */
+export async function refuseExpiredPlan(
+  db: Db,
+  shopId: string,
+  now: number,
+): Promise<Failure | null> {
+  const [shop] = await db
+    .select({ plan: shops.plan, trialEndsAt: shops.trialEndsAt })
+    .from(shops)
+    .where(eq(shops.id, shopId));
+  return shop && planAt(shop, now) !== 'expired' ? null : PLAN_EXPIRED;
+}

@@ -1,0 +1,96 @@
+import { z } from 'zod';
+import { email, freeText, pageQuery, requiredText, uuid } from '../common/fields';
+import { optionalPrice } from '../money/price';
+import { findMove, ticketStatusSchema } from './status';
+import { unlockFields, unlockProblem, type TypedUnlockCode } from './unlock';
+
+const MAX_ACCESSORIES = 20;
+
+function optionalText(maxLength: number): z.ZodOptional<z.ZodType<string | null, string | null>> {
+  return freeText(maxLength)
+    .nullable()
+    .transform((text) => text || null)
+    .optional();
+}
+
+/** What the counter notes about a device, at intake or later. */
+const deviceFields = z.object({
+  category: requiredText(60),
+  brand: requiredText(60),
+  model: requiredText(100),
+  serial: optionalText(100),
+  fault: requiredText(4000),
+  accessories: z
+    .array(requiredText(100), 'Must be a list')
+    .max(MAX_ACCESSORIES, `List at most ${MAX_ACCESSORIES} accessories`)
+    .optional(),
+  condition: optionalText(2000),
+  estimate: optionalPrice(),
+  ...unlockFields,
+});
+
+function checkUnlockCode(code: TypedUnlockCode, context: z.RefinementCtx): void {
+  const message = unlockProblem(code);
+  if (message) context.addIssue({ code: 'custom', path: ['unlockValue'], message });
+}
+
+export const createTicketSchema = deviceFields
+  .extend({
+    id: uuid,
+    customer: z.object(
+      {
+        name: requiredText(120),
+        phone: requiredText(40),
+        email: email.or(z.literal('')).nullish(),
+      },
+      'Required',
+    ),
+  })
+  .superRefine(checkUnlockCode);
+export type CreateTicketRequest = z.infer<typeof createTicketSchema>;
+
+/** A field that is left out stays as it is. `unlockType: 'none'` removes the code. */
+export const correctTicketSchema = deviceFields.partial().superRefine(checkUnlockCode);
+export type CorrectTicketRequest = z.infer<typeof correctTicketSchema>;
+
+export const moveTicketSchema = z
+  .object({
+    /** The status that the sender saw. */
+    from: ticketStatusSchema,
+    to: ticketStatusSchema,
+    reason: optionalText(500),
+  })
+  .refine(({ from, to, reason }) => Boolean(reason) || findMove(from, to)?.kind !== 'back', {
+    path: ['reason'],
+    error: 'Say why the ticket goes back',
+  });
+export type MoveTicketRequest = z.infer<typeof moveTicketSchema>;
+
+export const addWorkSchema = z.object({
+  id: uuid,
+  text: requiredText(2000),
+  cost: optionalPrice(),
+  visibleToCustomer: z.boolean().default(false),
+});
+export type AddWorkRequest = z.infer<typeof addWorkSchema>;
+
+export const ticketQuerySchema = pageQuery.extend({
+  status: ticketStatusSchema.or(z.literal('').transform(() => undefined)).optional(),
+  /** A customer's name or phone, a tracking number or a serial, or a part of one. */
+  q: freeText(100).optional(),
+});
+export type TicketQuery = z.infer<typeof ticketQuerySchema>;
+
+/** The same rules for the app's forms, which read `1,234` as their user's locale does. */
+export function ticketFormSchemas(locale: string): {
+  create: typeof createTicketSchema;
+  correct: typeof correctTicketSchema;
+  addWork: typeof addWorkSchema;
+} {
+  const price = optionalPrice(locale);
+  return {
+    create: createTicketSchema.safeExtend({ estimate: price }),
+    correct: correctTicketSchema.safeExtend({ estimate: price.optional() }),
+    addWork: addWorkSchema.extend({ cost: price }),
+  };
+}

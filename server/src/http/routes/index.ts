@@ -1,5 +1,6 @@
 import type { Route } from '../route';
 import { authRoutes } from './auth';
+import { customerRoutes } from './customers';
 import { geoRoutes } from './geo';
 import { jobRoutes } from './jobs';
 import { positionRoutes } from './positions';
@@ -16,6 +17,7 @@ export const routes: Route[] = [
   ...shopRoutes,
   ...shiftRoutes,
   ...positionRoutes,
+  ...customerRoutes,
   ...jobRoutes,
   ...geoRoutes,
   ...trailRoutes,

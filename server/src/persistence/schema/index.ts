@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './addresses';
+export * from './customers';
 export * from './installation';
 export * from './jobs';
 export * from './shifts';

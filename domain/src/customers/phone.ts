@@ -1,0 +1,27 @@
+// The numbering plans are large: the app loads this file only with the screens that need it.
+import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/max';
+
+/** What people put between digits, and the direction marks that come along with a paste. */
+const DECORATION = /^tel:?|[\s\p{Cf}\p{Pd}()[\]./]/giu;
+
+/** The E.164 form of a valid number. One without a country code is read in `country`. */
+export function parsePhone(text: string, country: string): string | null {
+  const number = parsePhoneNumberFromString(text.normalize('NFKC').replace(DECORATION, ''), {
+    defaultCountry: isSupportedCountry(country) ? country : undefined,
+    extract: false,
+  });
+  return number?.isValid() ? number.number : null;
+}
+
+/** A stored number as people in `country` write it. It parses back to the same number there. */
+export function formatPhone(phone: string, country: string): string {
+  const number = parsePhoneNumberFromString(phone);
+  if (!number) return phone;
+  const national = number.formatNational();
+  return parsePhone(national, country) === phone ? national : number.formatInternational();
+}
+
+/** A stored number's digits as they are dialled in its own country, trunk prefix included. */
+export function nationalDigits(phone: string): string {
+  return (parsePhoneNumberFromString(phone)?.formatNational() ?? phone).replace(/\D/g, '');
+}

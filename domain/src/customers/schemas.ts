@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { freeText, instant, latitude, longitude, requiredText, uuid } from '../common/fields';
+
+export const INVALID_PHONE = 'Enter a whole phone number, with + and the country code if foreign';
+
+/** As it was typed. Whether it is a number depends on the shop's country: see `parsePhone`. */
+const typedPhone = requiredText(60);
+
+const emailOrEmpty = freeText(254)
+  .toLowerCase()
+  .refine((text) => text === '' || z.regexes.email.test(text), 'Enter a valid e-mail');
+
+const MAX_NAME_LENGTH = 120;
+
+/** Names a customer by phone. The rest counts only if the shop does not know the number yet. */
+export const customerDetailsSchema = z.object({
+  phone: typedPhone,
+  name: freeText(MAX_NAME_LENGTH).optional(),
+  email: emailOrEmpty.nullish(),
+});
+export type CustomerDetails = z.infer<typeof customerDetailsSchema>;
+
+/** An empty or null `email` removes the stored one. */
+export const correctCustomerSchema = customerDetailsSchema
+  .extend({ name: requiredText(MAX_NAME_LENGTH) })
+  .partial();
+export type CorrectCustomerRequest = z.infer<typeof correctCustomerSchema>;
+
+export const customerSchema = z.object({
+  id: uuid,
+  name: z.string(),
+  /** In E.164. */
+  phone: z.string(),
+  email: z.string().nullable(),
+  /** The place of their first job. */
+  address: z.string().nullable(),
+  lat: latitude.nullable(),
+  lng: longitude.nullable(),
+  createdAt: instant,
+});
+export type Customer = z.infer<typeof customerSchema>;
+
+export const customerLookupSchema = z.object({ phone: typedPhone });
+export const customerMatchSchema = z.object({ customer: customerSchema.nullable() });

@@ -1,0 +1,47 @@
+import { toIso } from '@service-tracking/domain/common/time';
+import { parsePhone } from '@service-tracking/domain/customers/phone';
+import { INVALID_PHONE, type Customer } from '@service-tracking/domain/customers/schemas';
+import { and, eq } from 'drizzle-orm';
+import { Failure, fieldFailure, type Outcome } from '../../common/failure';
+import { onlyRow, type Db } from '../../persistence/database';
+import { customers, shops } from '../../persistence/schema';
+
+export function toCustomer(row: typeof customers.$inferSelect): Customer {
+  const { shopId, search, createdAt, ...rest } = row;
+  return { ...rest, createdAt: toIso(createdAt) };
+}
+
+/** The E.164 form of a number typed in this shop. A refusal names `field`. */
+export async function readPhone(
+  db: Db,
+  shopId: string,
+  typed: string,
+  field = 'phone',
+): Outcome<string> {
+  const { country } = onlyRow(
+    await db.select({ country: shops.country }).from(shops).where(eq(shops.id, shopId)),
+  );
+  return parsePhone(typed, country) ?? fieldFailure('invalid', 'bad_phone', field, INVALID_PHONE);
+}
+
+export async function customerWithPhone(
+  db: Db,
+  shopId: string,
+  phone: string,
+): Promise<Customer | null> {
+  const [row] = await db
+    .select()
+    .from(customers)
+    .where(and(eq(customers.shopId, shopId), eq(customers.phone, phone)));
+  return row ? toCustomer(row) : null;
+}
+
+export async function lookUpCustomer(
+  db: Db,
+  shopId: string,
+  typed: string,
+): Outcome<{ customer: Customer | null }> {
+  const phone = await readPhone(db, shopId, typed);
+  if (phone instanceof Failure) return phone;
+  return { customer: await customerWithPhone(db, shopId, phone) };
+}

@@ -5,6 +5,7 @@ import shift from './shift.json';
 import staff from './staff.json';
 import jobStatus from './jobStatus.json';
 import map from './map.json';
+import tickets from './tickets.json';
 import trail from './trail.json';
 
 /** One namespace for each feature. */
@@ -17,5 +18,6 @@ export const en = {
   map,
   sentences: {},
   shift,
+  tickets,
   trail,
 };

@@ -1,0 +1,52 @@
+import type { Page } from '@service-tracking/domain/common/fields';
+import { MINUTE, SECOND } from '@service-tracking/domain/common/time';
+import type { Ticket, TicketSummary } from '@service-tracking/domain/tickets/schemas';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { getTicket, getTicketPage, type TicketFilter } from '../api/tickets.api';
+
+export const ticketKeys = {
+  all: ['tickets'],
+  lists: ['tickets', 'list'],
+  one: (id: string) => ['tickets', 'one', id],
+} as const;
+
+export type TicketPages = InfiniteData<Page<TicketSummary>>;
+
+/** Brings in what colleagues have done meanwhile. */
+const REFRESH_MS = MINUTE;
+const SENDING_REFRESH_MS = 3 * SECOND;
+
+const rowsOf = ({ pages }: TicketPages): TicketSummary[] => pages.flatMap(({ items }) => items);
+
+/** Newest first, a page at a time. The rows of the last filter stay until the new ones come. */
+export function useTickets(filter: TicketFilter): UseInfiniteQueryResult<TicketSummary[]> {
+  return useInfiniteQuery({
+    queryKey: [...ticketKeys.lists, filter],
+    queryFn: ({ pageParam }) => getTicketPage({ ...filter, cursor: pageParam ?? undefined }),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: rowsOf,
+    placeholderData: keepPreviousData,
+    refetchInterval: REFRESH_MS,
+    // Each pause in typing is a search, and these would crowd the list itself off the disk.
+    ...(filter.q && { meta: { persist: false }, gcTime: MINUTE }),
+  });
+}
+
+export function useTicket(id: string): UseQueryResult<Ticket> {
+  return useQuery({
+    queryKey: ticketKeys.one(id),
+    queryFn: () => getTicket(id),
+    refetchInterval: ({ state }) =>
+      state.data?.notifications.some((message) => message.state === 'queued')
+        ? SENDING_REFRESH_MS
+        : REFRESH_MS,
+  });
+}

@@ -66,6 +66,7 @@ export function DragSheet({ stop, heights, onStop, children }: Props): ReactElem
       setTimeout(() => setDragging(false));
     }
     return PanResponder.create({
+      onStartShouldSetPanResponder: () => true,
       onMoveShouldSetPanResponderCapture: (_, { dy }) => Math.abs(dy) > DRAG_FROM_DP,
       onPanResponderGrant() {
         Keyboard.dismiss();

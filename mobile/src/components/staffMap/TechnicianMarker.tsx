@@ -34,13 +34,15 @@ function Tag({ technician, position, ...group }: TagProps): ReactElement {
   const presence = useClock((now) => presenceOf(technician, now));
   const greyed = useClock((now) => isGrey(position, now)) || presence === 'off_shift';
   const state = useClock(texts.state);
-  const age = useClock(texts.shortAge);
-  const name = technician.displayName;
-  const press = useGroupPress(group, t('marker.technician', { name, state, age }));
+  const span = useClock(texts.shortAge);
+  const name = firstName(technician.displayName);
+  const fromEarlierShift = presence === 'off_shift' || presence === 'waiting';
+  const age = fromEarlierShift ? t(`marker.${presence}`, { age: span }) : span;
+  // The spoken name begins with the words on the tag, so that voice control can pick it by them.
+  const { label: tag, onPress } = useGroupPress(group, t('marker.tag', { name, age }));
   const { icon, accent } = PRESENCE_LOOKS[presence];
   const { solid, tint, text } = accents[greyed ? 'grey' : accent];
   const [fill, ink] = presence === 'off_shift' ? [tint, text] : [solid, colors.onSolid];
-  const fromEarlierShift = presence === 'off_shift' || presence === 'waiting';
 
   return (
     <>
@@ -48,7 +50,8 @@ function Tag({ technician, position, ...group }: TagProps): ReactElement {
         <MapCircle centre={position} radiusM={position.accuracyM} color={solid} />
       )}
       <MapMarker
-        {...press}
+        label={t('marker.technician', { tag, state, fullName: technician.displayName })}
+        onPress={onPress}
         point={position}
         anchor={TAIL_TIP}
         zIndex={group.selected ? 4 : greyed ? 2 : 3}
@@ -58,10 +61,10 @@ function Tag({ technician, position, ...group }: TagProps): ReactElement {
           <Icon icon={icon} size={18} color={ink} />
           <View style={styles.texts}>
             <Text numberOfLines={1} allowFontScaling={false} style={[styles.name, { color: ink }]}>
-              {firstName(name)}
+              {name}
             </Text>
             <Text numberOfLines={1} allowFontScaling={false} style={[styles.age, { color: ink }]}>
-              {fromEarlierShift ? t(`marker.${presence}`, { age }) : age}
+              {age}
             </Text>
           </View>
         </MarkerFrame>

@@ -14,8 +14,8 @@ export function firstName(displayName: string): string {
 
 /** A phone's markers need a fixed size, so a tag's width is reckoned from its text. */
 export function tagSize(technician: Technician): Size {
-  const longest = 90;
-  const nameWidth = Math.min(longest, Math.max(38, 7.5 * firstName(technician.displayName).length));
+  const longest = 94;
+  const nameWidth = Math.min(longest, Math.max(46, 8.5 * firstName(technician.displayName).length));
   return { width: 38 + (shiftPosition(technician) ? nameWidth : longest), height: 36 };
 }
 

@@ -71,7 +71,7 @@ afterEach(() => jest.useRealTimers());
 
 it("A wrong clock on the admin's device changes no age", async () => {
   await openMap([row('Ana', { age: 4 })]);
-  expect(marker('Ana').props.accessibilityLabel).toBe('Ana, Moving, 4 min');
+  expect(marker('Ana').props.accessibilityLabel).toBe('Ana, 4 min. Moving. Ana');
   rowOf('Ana').getByText('4 min ago');
 });
 
@@ -156,7 +156,7 @@ it('Three technicians and a job at one point', async () => {
     ['Ben', 'Technician'],
     ['Ana', 'Technician'],
   ]) {
-    fireEvent.press(screen.getByLabelText(/and 3 more here$/), { stopPropagation() {} });
+    fireEvent.press(screen.getByLabelText(/\+3 more here/), { stopPropagation() {} });
     screen.getByText('4 at this spot');
     fireEvent.press(screen.getByTestId(`row-${id}`));
     screen.getByText(title);

@@ -1,9 +1,10 @@
 import { SECOND } from '@service-tracking/domain/common/time';
-import { withRow, withSnapshot } from '@service-tracking/domain/positions/merge';
+import { withSnapshot } from '@service-tracking/domain/positions/merge';
 import type { Positions } from '@service-tracking/domain/positions/schemas';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { serverNow, setServerTime } from '../store/clock';
+import { setServerTime } from '../store/clock';
 import type { PositionsStore } from '../store/positionsStore';
+import { createRowIntake } from '../store/rowIntake';
 import { openEventStream } from './eventStream';
 import { POSITIONS_STREAM, getPositions } from './positions.api';
 
@@ -18,10 +19,12 @@ interface Listeners {
 
 /** Feeds the store from the stream, and by polling while that is down. Returns the way to stop. */
 export function feedPositions(store: PositionsStore, listeners: Listeners): () => void {
+  const rows = createRowIntake(store);
   let polling: AbortController | null = null;
   let pollTimer: ReturnType<typeof setTimeout>;
 
   function takeSnapshot(snapshot: Positions): void {
+    rows.flush();
     store.setState(({ known }) => ({
       known: replaceEqualDeep(known, withSnapshot(known, snapshot)),
     }));
@@ -48,8 +51,7 @@ export function feedPositions(store: PositionsStore, listeners: Listeners): () =
 
   const closeStream = openEventStream(POSITIONS_STREAM, {
     snapshot: takeSnapshot,
-    technician: (row) =>
-      store.setState(({ known }) => ({ known: known && withRow(known, row, serverNow()) })),
+    technician: rows.take,
     job: listeners.onJobsStale,
     heartbeat({ serverTime }) {
       store.setState(({ known }) => ({

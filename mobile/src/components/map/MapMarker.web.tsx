@@ -5,14 +5,19 @@ import { GLIDE_MS, MIDDLE } from './constants';
 import type { MapMarkerProps } from './types';
 import { useLiveMap } from './web/liveMap';
 
+/** In a crowd some marker is always creeping, and the screen would never rest. Short moves step. */
+const CROWD = 60;
+const SHORTEST_GLIDE_IN_CROWD_DP = 16;
+
 const reducedMotion = matchMedia('(prefers-reduced-motion: reduce)');
 
 /**
  * The marker is already at its new place, and its drawing catches up. The browser's compositor
  * runs that, so a glide costs no script or layout, and the map can be dragged meanwhile.
  */
-function catchUp(drawing: HTMLElement, from: { x: number; y: number }): void {
-  if (reducedMotion.matches || Math.hypot(from.x, from.y) < 1) return;
+function catchUp(drawing: HTMLElement, from: { x: number; y: number }, markerCount: number): void {
+  const shortest = markerCount > CROWD ? SHORTEST_GLIDE_IN_CROWD_DP : 1;
+  if (reducedMotion.matches || Math.hypot(from.x, from.y) < shortest) return;
   drawing.animate(
     { transform: [`translate(${from.x}px, ${from.y}px)`, 'none'] },
     { duration: GLIDE_MS, easing: 'ease-in-out' },
@@ -52,7 +57,8 @@ export function MapMarker({
     const from = map.project(marker.current.getLngLat());
     const to = map.project(marker.current.setLngLat([lng, lat]).getLngLat());
     if (glide && drawing.current) {
-      catchUp(drawing.current, { x: from.x - to.x + behind.x, y: from.y - to.y + behind.y });
+      const offset = { x: from.x - to.x + behind.x, y: from.y - to.y + behind.y };
+      catchUp(drawing.current, offset, map.getCanvasContainer().childElementCount);
     }
   }, [Marker, element, map, lat, lng, glide]);
 

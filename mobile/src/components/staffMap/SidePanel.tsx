@@ -22,18 +22,17 @@ export function SidePanel({ children }: { children: ReactNode }): ReactElement {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
+  // With no clipping or shadow, which a browser without a GPU pays for on every frame of a glide.
   panel: {
     position: 'absolute',
     zIndex: 2,
     bottom: 0,
     width: WIDTH,
     margin: spacing.md,
-    overflow: 'hidden',
     borderRadius: radius.panel,
     borderWidth: 1,
-    borderColor: colors.panelBorder,
+    borderColor: colors.fieldBorder,
     backgroundColor: colors.sheet,
-    boxShadow: `0 4px 20px ${colors.shadow}`,
   },
   content: { flex: 1 },
   legend: {

@@ -32,7 +32,7 @@ const snapshot = (technicians, at = NOW) => ({ serverTime: toIso(at), technician
 
 async function send(event, data) {
   connections.at(-1).send(event, data);
-  await pass();
+  await pass(10);
 }
 
 async function mount(queryClient = createQueryClient()) {
@@ -128,7 +128,14 @@ it('One technician moves among 200', async () => {
   await send('technician', row('T003', { lat: 41.031, lng: 29, revision: 2 }));
   expect(markers.mock.contexts.map(({ props }) => props.testID)).toEqual(['marker-T003']);
   expect(rows.mock.calls.map(([{ technician }]) => technician.staffId)).toEqual(['T003']);
-  await pass(1000);
+
+  // Those close behind are drawn together, and none is lost.
+  rows.mockClear();
+  await send('technician', row('T004', { lat: 41.041, lng: 29, revision: 2 }));
+  await send('technician', row('T005', { lat: 41.051, lng: 29, revision: 2 }));
+  expect(rows).not.toHaveBeenCalled();
+  await pass(300);
+  expect(rows.mock.calls.map(([{ technician }]) => technician.staffId)).toEqual(['T004', 'T005']);
   expect(canvas).not.toHaveBeenCalled();
 });
 

@@ -4,6 +4,7 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
+  type QueryClient,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -13,6 +14,7 @@ import { getJobs, updateJob } from '../api/jobs.api';
 export const jobKeys = {
   all: ['jobs'],
   lists: ['jobs', 'list'],
+  one: (id: string) => ['jobs', 'one', id],
 } as const;
 
 /** Streams announce changes. This only catches midnight, when "today" moves on with no event. */
@@ -27,6 +29,15 @@ export function useJobs(view: 'map' | 'open'): UseQueryResult<Job[], ApiError> {
   });
 }
 
+/** Shows the server's answer at once wherever the job is listed, then asks for the lists again. */
+export function showSavedJob(queryClient: QueryClient, saved: Job): void {
+  queryClient.setQueryData(jobKeys.one(saved.id), saved);
+  queryClient.setQueriesData<Job[]>({ queryKey: jobKeys.lists }, (jobs) =>
+    jobs?.map((job) => (job.id === saved.id ? saved : job)),
+  );
+  void queryClient.invalidateQueries({ queryKey: jobKeys.all });
+}
+
 export function useUpdateJob(): UseMutationResult<
   Job,
   ApiError,
@@ -35,10 +46,7 @@ export function useUpdateJob(): UseMutationResult<
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: ({ id, ...change }) => updateJob(id, change),
-    onSuccess: (saved) =>
-      queryClient.setQueriesData<Job[]>({ queryKey: jobKeys.lists }, (jobs) =>
-        jobs?.map((job) => (job.id === saved.id ? saved : job)),
-      ),
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: jobKeys.all }),
+    onSuccess: (saved) => showSavedJob(queryClient, saved),
+    onError: () => void queryClient.invalidateQueries({ queryKey: jobKeys.all }),
   });
 }

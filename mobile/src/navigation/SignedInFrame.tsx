@@ -5,15 +5,18 @@ import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PlanPrompt } from '../components/billing/PlanPrompt';
 import { Banner } from '../components/common';
+import { NotSynced } from '../components/outbox/NotSynced';
 import { SharingBanner } from '../components/shift/SharingBanner';
 import { useIdentityRefresh } from '../hooks/useIdentityRefresh';
 import { useIsOnline } from '../hooks/useIsOnline';
+import { useOutboxReplay } from '../hooks/useOutboxReplay';
 
 /** What stands above every signed-in screen. */
 export function SignedInFrame({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const online = useIsOnline();
   useIdentityRefresh();
+  useOutboxReplay();
 
   // Whichever comes first keeps clear of the status bar: the banners, or else the screen.
   const insets = useSafeAreaInsets();
@@ -30,6 +33,7 @@ export function SignedInFrame({ children }: { children: ReactNode }): ReactEleme
         onLayout={({ nativeEvent }) => setHasBanner(nativeEvent.layout.height > 0)}
       >
         <SharingBanner />
+        <NotSynced />
         {!online && (
           <Banner strip accent="amber" icon={mdiCloudOffOutline} message={t('offline')} />
         )}

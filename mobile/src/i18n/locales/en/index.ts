@@ -1,6 +1,8 @@
 import auth from './auth.json';
 import billing from './billing.json';
 import common from './common.json';
+import customers from './customers.json';
+import outbox from './outbox.json';
 import shift from './shift.json';
 import staff from './staff.json';
 import jobStatus from './jobStatus.json';
@@ -13,6 +15,8 @@ export const en = {
   auth,
   billing,
   common,
+  customers,
+  outbox,
   staff,
   jobStatus,
   map,

@@ -1,0 +1,24 @@
+import type {
+  CorrectCustomerRequest,
+  Customer,
+  CustomerDetails,
+} from '@service-tracking/domain/customers/schemas';
+import { apiClient } from './client';
+
+export async function lookUpCustomer(phone: string): Promise<Customer | null> {
+  const reply = await apiClient.get<{ customer: Customer | null }>('/customers/lookup', {
+    params: { phone },
+  });
+  return reply.data.customer;
+}
+
+export async function findOrCreateCustomer(details: CustomerDetails): Promise<Customer> {
+  return (await apiClient.post<Customer>('/customers', details)).data;
+}
+
+export async function correctCustomer(
+  id: string,
+  correction: CorrectCustomerRequest,
+): Promise<Customer> {
+  return (await apiClient.patch<Customer>(`/customers/${id}`, correction)).data;
+}

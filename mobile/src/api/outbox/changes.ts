@@ -1,0 +1,48 @@
+import { jobStatusSchema, type Job } from '@service-tracking/domain/jobs/schemas';
+import type { WorkEntry } from '@service-tracking/domain/tickets/schemas';
+import { z } from 'zod';
+import { apiClient } from '../client';
+
+const jobMoveSchema = z.object({
+  kind: z.literal('jobMove'),
+  jobId: z.string(),
+  jobTitle: z.string(),
+  status: jobStatusSchema,
+});
+
+const workSchema = z.object({
+  kind: z.literal('work'),
+  ticketId: z.string(),
+  trackingNo: z.string(),
+  entry: z.object({
+    id: z.string(),
+    text: z.string(),
+    cost: z.string().nullish(),
+    visibleToCustomer: z.boolean(),
+  }),
+});
+
+/**
+ * What may wait for a connection. The server treats a repeat of each as already done. Titles and
+ * numbers ride along, so that a refused change can be named when its record is out of reach.
+ */
+export const changeSchema = z.discriminatedUnion('kind', [jobMoveSchema, workSchema]);
+export type Change = z.infer<typeof changeSchema>;
+export type QueuedWork = z.infer<typeof workSchema>['entry'];
+
+export type Receipt = { kind: 'jobMove'; job: Job } | { kind: 'work'; entry: WorkEntry };
+
+export async function sendChange(
+  change: Change,
+  waitedMs: number,
+  asStaffId: string,
+): Promise<Receipt> {
+  if (change.kind === 'work') {
+    const path = `/tickets/${change.ticketId}/work`;
+    const { data } = await apiClient.post<WorkEntry>(path, change.entry, { asStaffId });
+    return { kind: 'work', entry: data };
+  }
+  const move = { status: change.status, waitedMs };
+  const { data } = await apiClient.patch<Job>(`/jobs/${change.jobId}`, move, { asStaffId });
+  return { kind: 'jobMove', job: data };
+}

@@ -1,0 +1,71 @@
+import { Mutex } from 'async-mutex';
+import { create } from 'zustand';
+import { currentStaffId, useSessionStore } from '../../store/sessionStore';
+import { toApiError } from '../apiError';
+import { sendChange, type Change, type Receipt } from './changes';
+import {
+  appendItem,
+  markRefused,
+  readItems,
+  removeAllItems,
+  removeItem,
+  type OutboxItem,
+} from './outboxDisk';
+
+/** A mirror of the signed-in user's items on disk, oldest first. */
+export const useOutboxStore = create<{ items: OutboxItem[] }>(() => ({ items: [] }));
+
+// Apart, so that saving a change never waits for the network.
+const disk = new Mutex();
+const sending = new Mutex();
+
+function editDisk(staffId: string, edit?: () => Promise<void>): Promise<OutboxItem[]> {
+  return disk.runExclusive(async () => {
+    await edit?.();
+    const items = await readItems(staffId);
+    if (currentStaffId() === staffId) useOutboxStore.setState({ items });
+    return items;
+  });
+}
+
+/** Resolves once the change is on disk, and rejects if it could not be saved. */
+export async function enqueue(staffId: string, change: Change): Promise<void> {
+  await editDisk(staffId, () => appendItem(staffId, change));
+}
+
+export async function dismiss(staffId: string, key: string): Promise<void> {
+  await editDisk(staffId, () => removeItem(key));
+}
+
+export function isWaiting(item: OutboxItem): boolean {
+  return item.refusal === null;
+}
+
+/**
+ * Sends what waits, in order, until the server stops answering. An item leaves the disk only after
+ * the server has accepted it, and one that is refused stays there, out of the line.
+ */
+export function replay(staffId: string, onSent: (receipt: Receipt) => void): Promise<void> {
+  async function send({ key, change, queuedAt }: OutboxItem): Promise<OutboxItem[]> {
+    try {
+      onSent(await sendChange(change, Math.max(0, Date.now() - queuedAt), staffId));
+    } catch (error) {
+      const { temporary, message } = toApiError(error);
+      return temporary ? [] : editDisk(staffId, () => markRefused(key, message));
+    }
+    return editDisk(staffId, () => removeItem(key));
+  }
+
+  return sending.runExclusive(async () => {
+    let next = (await editDisk(staffId)).find(isWaiting);
+    while (next) next = (await send(next)).find(isWaiting);
+  });
+}
+
+// Items wait on disk for their owner's next sign-in, unless there can be none.
+useSessionStore.subscribe(({ identity, endReason }, before) => {
+  const leftId = before.identity?.staff.id;
+  if (!leftId || leftId === identity?.staff.id) return;
+  useOutboxStore.setState({ items: [] });
+  if (endReason === 'removed') void editDisk(leftId, () => removeAllItems(leftId));
+});

@@ -1,0 +1,124 @@
+import { parsePhone } from '@service-tracking/domain/customers/phone';
+import {
+  INVALID_PHONE,
+  type Customer,
+  type CustomerDetails,
+} from '@service-tracking/domain/customers/schemas';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useCustomerWithPhone } from '../../hooks/useCustomers';
+import { useIdentity } from '../../hooks/useIdentity';
+import type { SchemaForm } from '../../hooks/useSchemaForm';
+import { translateSentence } from '../../i18n';
+import { FormField, TextField } from '../common';
+import { CUSTOMER_INPUTS } from './customerInputs';
+import { MatchedCustomer } from './MatchedCustomer';
+
+interface WithCustomer {
+  customer: CustomerDetails;
+}
+type CustomerForm = SchemaForm<WithCustomer, unknown>;
+
+interface Props<Input extends WithCustomer, Output> {
+  /** A form with `customer.phone`, `customer.name` and `customer.email`. */
+  form: SchemaForm<Input, Output>;
+  label?: string;
+  autoFocus?: boolean;
+  /** Hears who the number belongs to, and null when it is nobody's. */
+  onMatch?: (customer: Customer | null) => void;
+}
+
+/** While a customer matches, the form holds their name. What was typed before comes back after. */
+function useFilledIn(form: CustomerForm, match: Customer | null): void {
+  const fillIn = useEffectEvent((customer: Customer) => {
+    const typed = { ...form.getValues('customer') };
+    const set = ({ name, email }: Partial<CustomerDetails>): void => {
+      form.setValue('customer.name', name ?? '');
+      form.setValue('customer.email', email ?? '');
+    };
+    set(customer);
+    form.clearErrors('customer');
+    return () => {
+      // A form that was reset meanwhile has nothing of this customer left to take out.
+      if (form.getValues('customer.name') === customer.name) set(typed);
+    };
+  });
+  useEffect(() => (match ? fillIn(match) : undefined), [match]);
+}
+
+/** The phone comes first: a known number fills in its customer, and a new one asks for the rest. */
+export function CustomerField<Input extends WithCustomer, Output>(
+  props: Props<Input, Output>,
+): ReactElement {
+  const form = props.form as unknown as CustomerForm;
+  const { control, thenFocus } = form;
+  const { t } = useTranslation('customers');
+  const { country } = useIdentity().shop;
+  const [typing, setTyping] = useState(false);
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+    formState,
+  } = useController({ control, name: 'customer.phone' });
+
+  const phone = parsePhone(value, country);
+  const lookup = useCustomerWithPhone(phone);
+  const match = lookup.data ?? null;
+  useFilledIn(form, match);
+  const reportMatch = useEffectEvent((customer: Customer | null) => props.onMatch?.(customer));
+  useEffect(() => reportMatch(match), [match]);
+
+  const isUnfinished = !typing && !phone && value.trim() !== '';
+  const error = fieldState.error?.message ?? (isUnfinished ? INVALID_PHONE : undefined);
+  const { name: nameError, email: emailError } = formState.errors.customer ?? {};
+  const isNew = !match && (lookup.isFetched || !!nameError || !!emailError);
+
+  function hint(): string {
+    if (match) return t('returning');
+    if (!phone) return t('phoneHint');
+    if (!lookup.isFetched) return t('searching');
+    return t(lookup.isError ? 'lookupFailed' : 'new');
+  }
+
+  return (
+    <>
+      <TextField
+        {...CUSTOMER_INPUTS.phone}
+        {...(isNew && thenFocus('customer.name'))}
+        ref={ref}
+        label={props.label ?? t('phone')}
+        autoFocus={props.autoFocus}
+        value={value}
+        onChangeText={onChange}
+        onFocus={() => setTyping(true)}
+        onBlur={() => setTyping(false)}
+        hint={hint()}
+        error={error && translateSentence(error)}
+      />
+      {match && (
+        <MatchedCustomer
+          customer={match}
+          onCorrected={(saved) => saved.phone !== phone && onChange(saved.phone)}
+        />
+      )}
+      {isNew && (
+        <>
+          <FormField
+            {...CUSTOMER_INPUTS.name}
+            {...thenFocus('customer.email')}
+            control={control}
+            name="customer.name"
+            label={t('name')}
+          />
+          <FormField
+            {...CUSTOMER_INPUTS.email}
+            control={control}
+            name="customer.email"
+            label={t('email')}
+          />
+        </>
+      )}
+    </>
+  );
+}

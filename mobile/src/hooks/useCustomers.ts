@@ -1,0 +1,34 @@
+import type { CorrectCustomerRequest, Customer } from '@service-tracking/domain/customers/schemas';
+import {
+  skipToken,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { correctCustomer, lookUpCustomer } from '../api/customers.api';
+
+/** The customer with an E.164 number, or null. It fails at once, so that a form can go on. */
+export function useCustomerWithPhone(phone: string | null): UseQueryResult<Customer | null> {
+  return useQuery({
+    queryKey: ['customers', phone],
+    queryFn: phone ? () => lookUpCustomer(phone) : skipToken,
+    networkMode: 'always',
+    retry: false,
+    // "Nobody" stops being true with the next save.
+    gcTime: 0,
+    meta: { persist: false },
+  });
+}
+
+export function useCorrectCustomer(
+  id: string,
+): UseMutationResult<Customer, Error, CorrectCustomerRequest> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (correction) => correctCustomer(id, correction),
+    // Tickets and jobs carry their customer's name too.
+    onSuccess: () => void queryClient.invalidateQueries(),
+  });
+}

@@ -39,6 +39,7 @@ const settingsSchema = z.object({
     })
     .optional(),
   BILLING: oneOf('operator', 'local').default('operator'),
+  NEW_SHOPS: oneOf('open', 'closed').optional(),
   PING_REQUESTS_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(120),
   SECRET_KEY: z
     .string()

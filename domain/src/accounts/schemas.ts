@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { email, freeText, instant, requiredText, uuid } from '../common/fields';
+import { shopLocaleSchema } from '../shops/locale';
 
 export const ROLES = ['admin', 'counter', 'technician'] as const;
 export const roleSchema = z.enum(ROLES, 'Choose a role');
@@ -18,30 +19,13 @@ export const typedCode = freeText(40)
   .overwrite((code) => code.replace(/[\s\p{Pd}\p{Cf}]/gu, '').toUpperCase())
   .min(1, 'Required');
 
-function isTimeZone(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
-}
-
-export const shopLocaleSchema = z.object({
-  country: freeText(20)
-    .toUpperCase()
-    .regex(/^[A-Z]{2}$/, 'Use a two-letter country code, such as GB'),
-  timeZone: freeText(64).refine(isTimeZone, 'Use a time zone such as Europe/London'),
-  currency: freeText(20)
-    .toUpperCase()
-    .regex(/^[A-Z]{3}$/, 'Use a three-letter currency code, such as EUR'),
-});
+export const shopName = requiredText(120);
 
 const newAccount = { email, password: newPassword, displayName: requiredText(80) };
 
 export const createShopSchema = z.object({
   ...newAccount,
-  shopName: requiredText(120),
+  shopName,
   ...shopLocaleSchema.shape,
 });
 export type CreateShopRequest = z.infer<typeof createShopSchema>;
@@ -51,6 +35,21 @@ export type SignInRequest = z.infer<typeof signInSchema>;
 
 export const joinSchema = z.object({ inviteCode: typedCode, ...newAccount });
 export type JoinRequest = z.infer<typeof joinSchema>;
+
+export const changePasswordSchema = z.object({ password: currentPassword, newPassword });
+export type ChangePasswordRequest = z.infer<typeof changePasswordSchema>;
+
+export const resetPasswordSchema = z.object({ email, code: typedCode, newPassword });
+export type ResetPasswordRequest = z.infer<typeof resetPasswordSchema>;
+
+export const resetCodeSchema = z.object({ code: z.string(), expiresAt: instant });
+export type ResetCode = z.infer<typeof resetCodeSchema>;
+
+export const deleteAccountSchema = z.object({
+  password: currentPassword,
+  deleteShop: z.boolean().optional().describe('The last admin must agree that the shop goes too'),
+});
+export type DeleteAccountRequest = z.infer<typeof deleteAccountSchema>;
 
 export const refreshSchema = z.object({ refreshToken: requiredText(200) });
 

@@ -1,6 +1,8 @@
 import { z } from 'zod';
-import { shopSummarySchema } from '../accounts/schemas';
-import { instant } from '../common/fields';
+import { shopName, shopSummarySchema } from '../accounts/schemas';
+import { freeText, instant } from '../common/fields';
+import { emailTemplateSchema, smsTemplateSchema } from '../messages/templates';
+import { shopLocaleSchema } from './locale';
 import { PLANS } from './plan';
 
 export const shopSchema = shopSummarySchema.extend({
@@ -19,3 +21,25 @@ export const shopSchema = shopSummarySchema.extend({
   localPurchase: z.boolean().describe('Whether an admin can activate the plan from the app'),
 });
 export type Shop = z.infer<typeof shopSchema>;
+
+export const shopDetailsSchema = z.object({
+  name: shopName,
+  // Only ever shown, so an extension or a second number may stand in it.
+  phone: freeText(60),
+  address: freeText(300),
+  ...shopLocaleSchema.shape,
+});
+export type ShopDetails = z.infer<typeof shopDetailsSchema>;
+
+export const shopTemplatesSchema = z.object({
+  smsTemplate: smsTemplateSchema,
+  emailTemplate: emailTemplateSchema,
+});
+export type ShopTemplates = z.infer<typeof shopTemplatesSchema>;
+
+export const slipTermsSchema = z.object({ slipTerms: freeText(4000) });
+
+export const shopChangesSchema = z
+  .object({ ...shopDetailsSchema.shape, ...shopTemplatesSchema.shape, ...slipTermsSchema.shape })
+  .partial();
+export type ShopChanges = z.infer<typeof shopChangesSchema>;

@@ -1,14 +1,31 @@
-import { shops } from '../persistence/schema';
+import { planAt, trialDaysLeft } from '@service-tracking/domain/shops/plan';
+import { and, eq, sql } from 'drizzle-orm';
+import { shops, staff, users } from '../persistence/schema';
 import type { Command } from './command';
 
 export const listShopsCommand: Command = {
   name: 'list-shops',
   parameters: [],
-  summary: 'List every shop with its id and plan',
-  async run({ db }, _, terminal) {
-    for (const { id, plan, name } of await db.select().from(shops).orderBy(shops.createdAt)) {
+  summary: 'List every shop with its id, plan and admins',
+  async run({ db, clock }, _, terminal) {
+    const rows = await db
+      .select({
+        shop: shops,
+        admins: sql<string>`string_agg(${users.email}, ', ' order by ${users.email})`,
+      })
+      .from(shops)
+      .leftJoin(staff, and(eq(staff.shopId, shops.id), eq(staff.role, 'admin')))
+      .leftJoin(users, eq(users.id, staff.userId))
+      .groupBy(shops.id)
+      .orderBy(shops.createdAt);
+
+    const now = clock.now();
+    for (const { shop, admins } of rows) {
+      const plan = planAt(shop, now);
+      const note = plan === 'trial' ? `  (days left: ${trialDaysLeft(shop, now)})` : '';
       // Quoted, so that a name cannot pass for another line or steer the terminal.
-      terminal.print(`${id}  ${plan.padEnd(7)}  ${JSON.stringify(name)}`);
+      const name = JSON.stringify(shop.name);
+      terminal.print(`${shop.id}  ${plan.padEnd(7)}  ${name}  ${admins}${note}`);
     }
   },
 };

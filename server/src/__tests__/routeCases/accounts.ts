@@ -30,6 +30,27 @@ const cases: RouteCases = {
   'POST /auth/refresh': { allowed: 'public', request: spareSession },
   'POST /auth/sign-out': { allowed: 'public', request: spareSession },
   'GET /me': { allowed: EVERY_ROLE },
+  'POST /me/password': {
+    allowed: EVERY_ROLE,
+    request: async () => ({ body: { password: PASSWORD, newPassword: PASSWORD } }),
+  },
+  'POST /me/delete': {
+    allowed: EVERY_ROLE,
+    request: async () => ({ body: { password: PASSWORD, deleteShop: true } }),
+  },
+  'POST /auth/reset-password': {
+    allowed: 'public',
+    async request({ admin }) {
+      const { id, session } = await admin.addStaff('counter');
+      const { code } = await admin.ok('POST', `/staff/${id}/reset-code`);
+      return { body: { email: session.email, code, newPassword: PASSWORD } };
+    },
+  },
+  'POST /staff/:id/reset-code': {
+    allowed: ['admin'],
+    namesRecord: true,
+    request: async ({ counter }) => ({ path: `/staff/${counter.id}/reset-code` }),
+  },
   'GET /staff': { allowed: ['admin', 'counter'] },
   'PATCH /staff/:id': {
     allowed: ['admin'],

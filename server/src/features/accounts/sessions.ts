@@ -1,11 +1,12 @@
 import type { Session } from '@service-tracking/domain/accounts/schemas';
 import { DAY, MINUTE, SECOND } from '@service-tracking/domain/common/time';
-import { and, eq, gt, inArray, lte } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, ne } from 'drizzle-orm';
 import { Failure, type Outcome } from '../../common/failure';
 import { inTransaction, onlyRow, type Db } from '../../persistence/database';
 import { sessions, staff } from '../../persistence/schema';
 import { announce } from '../live/changes';
 import type { Services } from '../services';
+import type { Account } from './account';
 import { SIGNED_OUT } from './caller';
 import { readIdentity } from './identity';
 import { tokensOf } from './tokens';
@@ -69,6 +70,23 @@ export async function closeSession(services: Services, refreshToken: string): Pr
     const { shopId } = onlyRow(await tx.select().from(staff).where(eq(staff.id, closed.staffId)));
     await announce(tx, [{ kind: 'session', shopId, id: closed.id }]);
   });
+}
+
+/** Their streams end with them. */
+export async function closeSessionsOf(
+  tx: Db,
+  { staffId, shopId }: Account,
+  keptSessionId?: string,
+): Promise<void> {
+  const others = keptSessionId ? ne(sessions.id, keptSessionId) : undefined;
+  const closed = await tx
+    .delete(sessions)
+    .where(and(eq(sessions.staffId, staffId), others))
+    .returning();
+  await announce(
+    tx,
+    closed.map(({ id }) => ({ kind: 'session', shopId, id })),
+  );
 }
 
 export async function deleteIdleSessions(db: Db, now: number): Promise<void> {

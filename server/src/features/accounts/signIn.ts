@@ -1,9 +1,11 @@
 import type { Session, SignInRequest } from '@service-tracking/domain/accounts/schemas';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { Failure, type Outcome } from '../../common/failure';
-import { staff, users } from '../../persistence/schema';
+import { inTransaction } from '../../persistence/database';
+import { users } from '../../persistence/schema';
 import type { Services } from '../services';
 import { limitGuesses } from '../throttling/guesses';
+import { findAccount } from './account';
 import { isPasswordRight } from './passwords';
 import { openSession } from './sessions';
 
@@ -18,14 +20,20 @@ export async function signIn(
   { email, password }: SignInRequest,
   address: string,
 ): Outcome<Session> {
-  const staffId = await limitGuesses(services, { address, account: email }, async () => {
-    const [account] = await services.db
-      .select({ staffId: staff.id, passwordHash: users.passwordHash })
-      .from(users)
-      .innerJoin(staff, eq(staff.userId, users.id))
-      .where(eq(users.email, email));
-    const isRight = await isPasswordRight(password, account?.passwordHash);
-    return account && isRight ? account.staffId : WRONG_CREDENTIALS;
+  const account = await limitGuesses(services, { address, account: email }, async () => {
+    const found = await findAccount(services.db, eq(users.email, email));
+    const isRight = await isPasswordRight(password, found?.passwordHash);
+    return found && isRight ? found : WRONG_CREDENTIALS;
   });
-  return staffId instanceof Failure ? staffId : openSession(services, services.db, staffId);
+  if (account instanceof Failure) return account;
+
+  return inTransaction(services.db, async (tx) => {
+    // A change of password ends every session, so none may slip in behind it on the old one.
+    const [unchanged] = await tx
+      .select({ id: users.id })
+      .from(users)
+      .where(and(eq(users.id, account.id), eq(users.passwordHash, account.passwordHash)))
+      .for('share');
+    return unchanged ? openSession(services, tx, account.staffId) : WRONG_CREDENTIALS;
+  });
 }

@@ -12,6 +12,7 @@ import { inTransaction, onlyRow, type Db } from '../../persistence/database';
 import { shops, staff, users } from '../../persistence/schema';
 import { announce } from '../live/changes';
 import type { Services } from '../services';
+import { refuseNewShop } from '../shop/admission';
 import { findInvite, useUpInvite } from '../staff/invites';
 import { limitGuesses } from '../throttling/guesses';
 import { spend, type Limit } from '../throttling/throttle';
@@ -69,6 +70,9 @@ export async function createShop(
   const shop = { name, country, currency, timeZone, createdAt: now, trialEndsAt: now + TRIAL_MS };
   const passwordHash = await hashPassword(request.password);
   return inTransaction(services.db, async (tx) => {
+    const closed = await refuseNewShop(tx, services.settings);
+    if (closed) return closed;
+
     const { id } = onlyRow(
       await tx
         .insert(shops)

@@ -1,4 +1,4 @@
-import { planAt } from '@service-tracking/domain/shops/plan';
+import { planAt, TRIAL_MS, type Plan } from '@service-tracking/domain/shops/plan';
 import { eq } from 'drizzle-orm';
 import { Failure } from '../../common/failure';
 import type { Db } from '../../persistence/database';
@@ -21,4 +21,13 @@ export async function refuseExpiredPlan(
     .from(shops)
     .where(eq(shops.id, shopId));
   return shop && planAt(shop, now) !== 'expired' ? null : PLAN_EXPIRED;
+}
+
+/** A trial starts afresh. False if there is no such shop. */
+export async function setPlan(db: Db, shopId: string, plan: Plan, now: number): Promise<boolean> {
+  const { rowCount } = await db
+    .update(shops)
+    .set({ plan, ...(plan === 'trial' && { trialEndsAt: now + TRIAL_MS }) })
+    .where(eq(shops.id, shopId));
+  return rowCount === 1;
 }

@@ -1,10 +1,9 @@
 import type { Shop } from '@service-tracking/domain/shops/schemas';
-import { eq } from 'drizzle-orm';
 import { Failure, type Outcome } from '../../common/failure';
-import { shops } from '../../persistence/schema';
 import type { Caller } from '../accounts/caller';
 import type { Services } from '../services';
 import { readShop } from '../shop/readShop';
+import { setPlan } from './plans';
 
 const NOT_FOR_SALE = new Failure(
   'forbidden',
@@ -15,6 +14,6 @@ const NOT_FOR_SALE = new Failure(
 /** Nobody pays here, so it works only where the operator has asked for it. */
 export async function purchaseLocally(services: Services, caller: Caller): Outcome<Shop> {
   if (services.settings.BILLING !== 'local') return NOT_FOR_SALE;
-  await services.db.update(shops).set({ plan: 'active' }).where(eq(shops.id, caller.shopId));
+  await setPlan(services.db, caller.shopId, 'active', services.clock.now());
   return readShop(services, caller);
 }

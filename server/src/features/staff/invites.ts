@@ -55,6 +55,10 @@ export async function revokeInvite({ db }: Services, caller: Caller, id: string)
   return rowCount ? undefined : notFound('invite');
 }
 
+export async function revokeAllInvites(tx: Db, shopId: string): Promise<void> {
+  await tx.delete(invites).where(eq(invites.shopId, shopId));
+}
+
 export async function findInvite({ db, clock }: Services, code: string): Outcome<InviteRow> {
   const [invite] = await db
     .select()

@@ -1,4 +1,10 @@
-import type { Role, Staff, StaffListing } from '@service-tracking/domain/accounts/schemas';
+import { isLastAdmin } from '@service-tracking/domain/accounts/lastAdmin';
+import type {
+  ResetCode,
+  Role,
+  Staff,
+  StaffListing,
+} from '@service-tracking/domain/accounts/schemas';
 import type { Page } from '@service-tracking/domain/common/fields';
 import { and, eq } from 'drizzle-orm';
 import { Failure, notFound, type Outcome } from '../../common/failure';
@@ -6,14 +12,22 @@ import { inTransaction, type Db } from '../../persistence/database';
 import { shops, staff, users } from '../../persistence/schema';
 import { WRONG_ROLE, type Caller } from '../accounts/caller';
 import { staffColumns } from '../accounts/identity';
+import { issueResetCode, revokeResetCodes } from '../accounts/resetCodes';
 import { announce } from '../live/changes';
 import type { Services } from '../services';
 import { endOpenShift } from '../shifts/endShift';
+import { revokeAllInvites } from './invites';
 
 const LAST_ADMIN = new Failure(
   'conflict',
   'last_admin',
   'A shop needs an admin. Make someone else an admin first',
+);
+
+const OWN_RESET_CODE = new Failure(
+  'conflict',
+  'own_reset_code',
+  'Change your own password under Settings',
 );
 
 type StaffRow = typeof staff.$inferSelect;
@@ -41,16 +55,23 @@ async function lockMemberToChange(
   tx: Db,
   caller: Caller,
   id: string,
-  nextRole: Role | null,
+  { mayLoseAdmin }: { mayLoseAdmin: boolean },
 ): Outcome<StaffRow> {
   const members = await lockStaffList(tx, caller.shopId);
   const member = members.find((other) => other.id === id);
   if (!member) return notFound('staff member');
 
-  const admins = members.filter(({ role }) => role === 'admin');
-  if (nextRole !== 'admin' && admins.every((admin) => admin === member)) return LAST_ADMIN;
+  if (mayLoseAdmin && isLastAdmin(members, id)) return LAST_ADMIN;
   // Another admin may have demoted the caller while this request waited for the lock.
-  return admins.some((admin) => admin.id === caller.staffId) ? member : WRONG_ROLE;
+  const callerNow = members.find((other) => other.id === caller.staffId);
+  return callerNow?.role === 'admin' ? member : WRONG_ROLE;
+}
+
+/** An admin may have noted down any open code, and must not come back in with one. */
+async function revokeCodesKnownTo(tx: Db, { role, shopId }: StaffRow): Promise<void> {
+  if (role !== 'admin') return;
+  await revokeAllInvites(tx, shopId);
+  await revokeResetCodes(tx, shopId);
 }
 
 export function changeRole(
@@ -60,11 +81,12 @@ export function changeRole(
   role: Role,
 ): Outcome<Staff> {
   return inTransaction(services.db, async (tx) => {
-    const member = await lockMemberToChange(tx, caller, id, role);
+    const member = await lockMemberToChange(tx, caller, id, { mayLoseAdmin: role !== 'admin' });
     if (member instanceof Failure) return member;
 
     const { shopId, displayName } = member;
     if (member.role !== role) {
+      await revokeCodesKnownTo(tx, member);
       await tx.update(staff).set({ role }).where(eq(staff.id, id));
       await endOpenShift(tx, id, 'role_changed', services.clock.now());
       await announce(tx, [{ kind: 'staff', shopId, id }]);
@@ -75,19 +97,33 @@ export function changeRole(
 
 export function removeStaff(services: Services, caller: Caller, id: string): Outcome<void> {
   return inTransaction(services.db, async (tx) => {
-    const member = await lockMemberToChange(tx, caller, id, null);
+    const member = await lockMemberToChange(tx, caller, id, { mayLoseAdmin: true });
     return member instanceof Failure ? member : dismiss(tx, member, services.clock.now());
   });
 }
 
+/** Not for oneself, which would be a way around giving the current password. */
+export async function giveResetCode(
+  services: Services,
+  caller: Caller,
+  id: string,
+): Outcome<ResetCode> {
+  if (id === caller.staffId) return OWN_RESET_CODE;
+  return inTransaction(services.db, async (tx) => {
+    const member = await lockMemberToChange(tx, caller, id, { mayLoseAdmin: false });
+    if (member instanceof Failure) return member;
+    return member.userId
+      ? issueResetCode(tx, member.userId, services.clock.now())
+      : notFound('staff member');
+  });
+}
+
 /** Their sessions stay, dead, so that their phone can be told why it was signed out. */
-export async function dismiss(
-  tx: Db,
-  { id, shopId, userId }: StaffRow,
-  now: number,
-): Promise<void> {
-  await tx.update(staff).set({ active: false }).where(eq(staff.id, id));
+export async function dismiss(tx: Db, member: StaffRow, now: number): Promise<void> {
+  const { id, shopId, userId } = member;
+  await revokeCodesKnownTo(tx, member);
   if (userId) await tx.delete(users).where(eq(users.id, userId));
+  await tx.update(staff).set({ active: false }).where(eq(staff.id, id));
   await endOpenShift(tx, id, 'removed', now);
   await announce(tx, [{ kind: 'staff', shopId, id }]);
 }

@@ -3,11 +3,13 @@ import {
   identitySchema,
   joinSchema,
   refreshSchema,
+  resetPasswordSchema,
   ROLES,
   sessionSchema,
   signInSchema,
 } from '@service-tracking/domain/accounts/schemas';
 import { readIdentity } from '../../features/accounts/identity';
+import { resetPassword } from '../../features/accounts/resetCodes';
 import { closeSession, refreshSession } from '../../features/accounts/sessions';
 import { signIn } from '../../features/accounts/signIn';
 import { createShop, joinShop } from '../../features/accounts/signUp';
@@ -40,6 +42,15 @@ export const authRoutes = [
     body: joinSchema,
     reply: sessionSchema,
     handle: ({ services, body, request }) => joinShop(services, body, request.ip),
+  }),
+  route({
+    method: 'POST',
+    url: '/auth/reset-password',
+    summary: 'Choose a new password with a one-time code, which ends every other session',
+    access: 'public',
+    body: resetPasswordSchema,
+    reply: sessionSchema,
+    handle: ({ services, body, request }) => resetPassword(services, body, request.ip),
   }),
   route({
     method: 'POST',

@@ -1,4 +1,5 @@
 import type { Route } from '../route';
+import { accountRoutes } from './account';
 import { authRoutes } from './auth';
 import { customerRoutes } from './customers';
 import { geoRoutes } from './geo';
@@ -13,6 +14,7 @@ import { trailRoutes } from './trails';
 export const routes: Route[] = [
   ...systemRoutes,
   ...authRoutes,
+  ...accountRoutes,
   ...staffRoutes,
   ...shopRoutes,
   ...shiftRoutes,

@@ -1,7 +1,8 @@
 import { ROLES } from '@service-tracking/domain/accounts/schemas';
-import { shopSchema } from '@service-tracking/domain/shops/schemas';
+import { shopChangesSchema, shopSchema } from '@service-tracking/domain/shops/schemas';
 import { purchaseLocally } from '../../features/billing/purchase';
 import { readShop } from '../../features/shop/readShop';
+import { updateShop } from '../../features/shop/updateShop';
 import { route } from '../route';
 
 export const shopRoutes = [
@@ -12,6 +13,15 @@ export const shopRoutes = [
     access: ROLES,
     reply: shopSchema,
     handle: ({ services, caller }) => readShop(services, caller),
+  }),
+  route({
+    method: 'PATCH',
+    url: '/shop',
+    summary: "Change the shop's details, message templates or slip terms",
+    access: ['admin'],
+    body: shopChangesSchema,
+    reply: shopSchema,
+    handle: ({ services, caller, body }) => updateShop(services, caller, body),
   }),
   route({
     method: 'POST',

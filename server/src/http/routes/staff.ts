@@ -1,12 +1,13 @@
 import {
   inviteSchema,
+  resetCodeSchema,
   roleRequestSchema,
   staffListingSchema,
   staffSchema,
 } from '@service-tracking/domain/accounts/schemas';
 import { idParams, pageOf } from '@service-tracking/domain/common/fields';
 import { createInvite, listInvites, revokeInvite } from '../../features/staff/invites';
-import { changeRole, listStaff, removeStaff } from '../../features/staff/members';
+import { changeRole, giveResetCode, listStaff, removeStaff } from '../../features/staff/members';
 import { route } from '../route';
 
 export const staffRoutes = [
@@ -36,6 +37,15 @@ export const staffRoutes = [
     access: ['admin'],
     params: idParams,
     handle: ({ services, caller, params }) => removeStaff(services, caller, params.id),
+  }),
+  route({
+    method: 'POST',
+    url: '/staff/:id/reset-code',
+    summary: 'Make a code with which someone else can choose a new password, within an hour',
+    access: ['admin'],
+    params: idParams,
+    reply: resetCodeSchema,
+    handle: ({ services, caller, params }) => giveResetCode(services, caller, params.id),
   }),
   route({
     method: 'POST',

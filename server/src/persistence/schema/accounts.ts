@@ -18,6 +18,8 @@ export const users = pgTable('users', {
   id: uuid().primaryKey().defaultRandom(),
   email: text().notNull().unique(),
   passwordHash: text().notNull(),
+  resetCodeHash: text(),
+  resetCodeExpiresAt: time(),
 });
 
 /** Someone who is removed loses their user, and keeps this row for the history that names them. */

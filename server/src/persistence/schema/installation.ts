@@ -5,6 +5,8 @@ import { time } from './columns';
 export const installation = pgTable('installation', {
   singleton: boolean().primaryKey().default(true),
   keyFingerprint: text().notNull(),
+  /** Outlasts that shop, so that deleting it does not offer the first place to a stranger. */
+  hasHadShop: boolean().notNull().default(false),
 });
 
 /** Counted here and not in memory, so that a limit holds across processes and restarts. */

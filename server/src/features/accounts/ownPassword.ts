@@ -1,0 +1,48 @@
+import type { ChangePasswordRequest } from '@service-tracking/domain/accounts/schemas';
+import { and, eq } from 'drizzle-orm';
+import { Failure, fieldFailure, type Outcome } from '../../common/failure';
+import { inTransaction } from '../../persistence/database';
+import { staff, users } from '../../persistence/schema';
+import type { Services } from '../services';
+import { limitGuesses } from '../throttling/guesses';
+import { findAccount, type Account } from './account';
+import { REMOVED, type Caller } from './caller';
+import { hashPassword, isPasswordRight } from './passwords';
+import { NO_RESET_CODE } from './resetCodes';
+import { closeSessionsOf } from './sessions';
+
+// Not a 401, which tells the app that its session is over.
+const WRONG_PASSWORD = fieldFailure('invalid', 'wrong_password', 'password', 'Wrong password');
+
+/** Wrong guesses here and at sign-in count toward the same limits. */
+export async function confirmPassword(
+  services: Services,
+  caller: Caller,
+  password: string,
+  address: string,
+): Outcome<Account> {
+  const account = await findAccount(services.db, eq(staff.id, caller.staffId));
+  if (!account) return REMOVED;
+  return limitGuesses(services, { address, account: account.email }, async () =>
+    (await isPasswordRight(password, account.passwordHash)) ? account : WRONG_PASSWORD,
+  );
+}
+
+export async function changePassword(
+  services: Services,
+  caller: Caller,
+  { password, newPassword }: ChangePasswordRequest,
+  address: string,
+): Outcome<void> {
+  const account = await confirmPassword(services, caller, password, address);
+  if (account instanceof Failure) return account;
+
+  const passwordHash = await hashPassword(newPassword);
+  return inTransaction(services.db, async (tx) => {
+    const { rowCount } = await tx
+      .update(users)
+      .set({ passwordHash, ...NO_RESET_CODE })
+      .where(and(eq(users.id, account.id), eq(users.passwordHash, account.passwordHash)));
+    return rowCount ? closeSessionsOf(tx, account, caller.sessionId) : WRONG_PASSWORD;
+  });
+}

@@ -1,0 +1,75 @@
+import type {
+  ResetCode,
+  ResetPasswordRequest,
+  Session,
+} from '@service-tracking/domain/accounts/schemas';
+import { HOUR, toIso } from '@service-tracking/domain/common/time';
+import { and, eq, inArray } from 'drizzle-orm';
+import { Failure, fieldFailure, type Outcome } from '../../common/failure';
+import { randomCode } from '../../common/randomCode';
+import { inTransaction, type Db } from '../../persistence/database';
+import { staff, users } from '../../persistence/schema';
+import type { Services } from '../services';
+import { endOpenShift } from '../shifts/endShift';
+import { limitGuesses } from '../throttling/guesses';
+import { findAccount } from './account';
+import { hashPassword, isPasswordRight } from './passwords';
+import { closeSessionsOf, openSession } from './sessions';
+
+const RESET_CODE_MS = HOUR;
+const CODE_LENGTH = 10;
+
+export const NO_RESET_CODE = { resetCodeHash: null, resetCodeExpiresAt: null };
+
+const INVALID_CODE = fieldFailure(
+  'invalid',
+  'invalid_reset_code',
+  'code',
+  'This code is wrong, used, out of date or for another e-mail',
+);
+
+/** Replaces any earlier code. The old password works until this one is used. */
+export async function issueResetCode(db: Db, userId: string, now: number): Promise<ResetCode> {
+  const code = randomCode(CODE_LENGTH);
+  const resetCodeExpiresAt = now + RESET_CODE_MS;
+  await db
+    .update(users)
+    .set({ resetCodeHash: await hashPassword(code), resetCodeExpiresAt })
+    .where(eq(users.id, userId));
+  return { code, expiresAt: toIso(resetCodeExpiresAt) };
+}
+
+export async function revokeResetCodes(tx: Db, shopId: string): Promise<void> {
+  const ofShop = tx.select({ id: staff.userId }).from(staff).where(eq(staff.shopId, shopId));
+  await tx.update(users).set(NO_RESET_CODE).where(inArray(users.id, ofShop));
+}
+
+export async function resetPassword(
+  services: Services,
+  { email, code, newPassword }: ResetPasswordRequest,
+  address: string,
+): Outcome<Session> {
+  const now = services.clock.now();
+  const holder = await limitGuesses(services, { address, account: `reset ${email}` }, async () => {
+    const account = await findAccount(services.db, eq(users.email, email));
+    const isLive = (account?.resetCodeExpiresAt ?? 0) > now;
+    const codeHash = (isLive && account?.resetCodeHash) || undefined;
+    const isRight = await isPasswordRight(code, codeHash);
+    return account && codeHash && isRight ? { ...account, codeHash } : INVALID_CODE;
+  });
+  if (holder instanceof Failure) return holder;
+
+  const passwordHash = await hashPassword(newPassword);
+  return inTransaction(services.db, async (tx) => {
+    const { rowCount } = await tx
+      .update(users)
+      .set({ passwordHash, ...NO_RESET_CODE })
+      .where(and(eq(users.id, holder.id), eq(users.resetCodeHash, holder.codeHash)));
+    if (!rowCount) return INVALID_CODE;
+
+    await closeSessionsOf(tx, holder);
+    // The phone that was sharing can no longer say that it has stopped.
+    await endOpenShift(tx, holder.staffId, 'sign_out', now);
+    return openSession(services, tx, holder.staffId);
+  });
+}

@@ -1,0 +1,18 @@
+import type { Shop, ShopChanges } from '@service-tracking/domain/shops/schemas';
+import { eq } from 'drizzle-orm';
+import type { Outcome } from '../../common/failure';
+import { shops } from '../../persistence/schema';
+import type { Caller } from '../accounts/caller';
+import type { Services } from '../services';
+import { readShop } from './readShop';
+
+export async function updateShop(
+  services: Services,
+  caller: Caller,
+  changes: ShopChanges,
+): Outcome<Shop> {
+  if (Object.keys(changes).length > 0) {
+    await services.db.update(shops).set(changes).where(eq(shops.id, caller.shopId));
+  }
+  return readShop(services, caller);
+}

@@ -1,0 +1,29 @@
+import {
+  changePasswordSchema,
+  deleteAccountSchema,
+  ROLES,
+} from '@service-tracking/domain/accounts/schemas';
+import { deleteAccount } from '../../features/accounts/deleteAccount';
+import { changePassword } from '../../features/accounts/ownPassword';
+import { route } from '../route';
+
+export const accountRoutes = [
+  route({
+    method: 'POST',
+    url: '/me/password',
+    summary: "Change the caller's password, which ends their other sessions",
+    access: ROLES,
+    body: changePasswordSchema,
+    handle: ({ services, caller, body, request }) =>
+      changePassword(services, caller, body, request.ip),
+  }),
+  route({
+    method: 'POST',
+    url: '/me/delete',
+    summary: "Delete the caller's sign-in and positions, and with the last admin the whole shop",
+    access: ROLES,
+    body: deleteAccountSchema,
+    handle: ({ services, caller, body, request }) =>
+      deleteAccount(services, caller, body, request.ip),
+  }),
+];

@@ -8,16 +8,20 @@ import { CreateShopScreen } from '../screens/auth/CreateShopScreen';
 import { JoinScreen } from '../screens/auth/JoinScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { StaffScreen } from '../screens/staff/StaffScreen';
+import { TrackingScreen } from '../screens/tracking/TrackingScreen';
 import { TrailScreen } from '../screens/trail/TrailScreen';
 import { useSessionStore } from '../store/sessionStore';
 import { useTheme } from '../theme';
 import { toNavigationTheme } from '../theme/libraryThemes';
+import { lazyScreen } from './lazyScreen';
 import { linking } from './linking';
 import { RoleTabs } from './RoleTabs';
 import type { StackRoutes } from './routes';
 import { SignedInFrame } from './SignedInFrame';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
+
+const SlipScreen = lazyScreen(async () => (await import('../screens/slip/SlipScreen')).SlipScreen);
 
 // Every screen draws its own header.
 const screenOptions = { headerShown: false };
@@ -28,6 +32,7 @@ function SignedOutStack(): ReactElement {
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="CreateShop" component={CreateShopScreen} />
       <Stack.Screen name="Join" component={JoinScreen} />
+      <Stack.Screen name="Track" component={TrackingScreen} />
     </Stack.Navigator>
   );
 }
@@ -37,6 +42,8 @@ function SignedInStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Tabs" component={RoleTabs} />
+      <Stack.Screen name="Slip" component={SlipScreen} />
+      <Stack.Screen name="Track" component={TrackingScreen} />
       {role === 'admin' && <Stack.Screen name="Staff" component={StaffScreen} />}
       {role === 'admin' && <Stack.Screen name="Trail" component={TrailScreen} />}
     </Stack.Navigator>

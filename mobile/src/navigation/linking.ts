@@ -14,6 +14,8 @@ export const linking: LinkingOptions<StackRoutes> = {
       Join: 'join',
       Tabs: { screens: { Map: 'map', Jobs: 'jobs', MyDay: 'my-day', Account: 'account' } },
       Staff: 'staff',
+      Slip: 'slip/:ticketId',
+      Track: 'track/:trackingNo?',
       Trail: 'trail/:staffId',
     },
   },

@@ -14,6 +14,8 @@ export type StackRoutes = {
   Join: { code?: string } | undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Staff: undefined;
+  Slip: { ticketId: string };
+  Track: { trackingNo?: string } | undefined;
   Trail: { staffId: string; displayName?: string };
 };
 

@@ -1,4 +1,4 @@
-import { mdiStorefrontOutline, mdiTicketConfirmationOutline } from '@mdi/js';
+import { mdiMagnify, mdiStorefrontOutline, mdiTicketConfirmationOutline } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,7 +12,7 @@ import { useSessionStore } from '../../store/sessionStore';
 import { layout, spacing } from '../../theme';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation(['auth', 'tracking']);
   const form = useSignInForm();
   const endReason = useSessionStore((session) => session.endReason);
   return (
@@ -33,6 +33,14 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         />
       </Panel>
       <Section>
+        <ListRow
+          plain
+          icon={mdiMagnify}
+          accent="violet"
+          title={t('tracking:title')}
+          subtitle={t('tracking:offer')}
+          onPress={() => navigation.navigate('Track')}
+        />
         <ListRow
           plain
           icon={mdiTicketConfirmationOutline}

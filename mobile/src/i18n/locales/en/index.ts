@@ -7,7 +7,10 @@ import shift from './shift.json';
 import staff from './staff.json';
 import jobStatus from './jobStatus.json';
 import map from './map.json';
+import messages from './messages.json';
+import slip from './slip.json';
 import tickets from './tickets.json';
+import tracking from './tracking.json';
 import trail from './trail.json';
 
 /** One namespace for each feature. */
@@ -20,8 +23,11 @@ export const en = {
   staff,
   jobStatus,
   map,
+  messages,
   sentences: {},
   shift,
+  slip,
   tickets,
+  tracking,
   trail,
 };

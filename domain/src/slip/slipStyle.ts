@@ -1,0 +1,41 @@
+import { A5_MM } from './paper';
+
+/**
+ * Black on white, for any printer. The page has no margin, since browsers print their own header in
+ * one; the body's padding is repeated on each page instead.
+ */
+export const SLIP_STYLE = `
+@page { size: ${A5_MM.width}mm ${A5_MM.height}mm; margin: 0 }
+* { box-sizing: border-box; margin: 0 }
+html { background: #fff; color: #000; -webkit-text-size-adjust: none; text-size-adjust: none }
+body {
+  padding: 11mm;
+  -webkit-box-decoration-break: clone;
+  box-decoration-break: clone;
+  font: 10pt/1.35 system-ui, -apple-system, Roboto, sans-serif;
+  overflow-wrap: anywhere;
+}
+h1 { font-size: 17pt; line-height: 1.15; font-weight: 800; margin-bottom: 1mm }
+h2, dt, .label { font-size: 8pt; font-weight: 700; letter-spacing: 0.04em; color: #444 }
+h2, .label { text-transform: uppercase }
+.contact, .hint, .terms { font-size: 8.5pt }
+.tracking {
+  display: flex;
+  align-items: center;
+  gap: 3mm;
+  margin: 5mm 0;
+  padding: 1.5mm 1.5mm 1.5mm 5mm;
+  border: 0.4mm solid;
+  border-radius: 4mm;
+  break-inside: avoid;
+}
+.tracking div { flex: 1; min-width: 0 }
+.tracking svg { flex: none; width: 36mm; height: 36mm }
+.number { font: 700 26pt/1.3 ui-monospace, Menlo, Consolas, monospace; letter-spacing: 0.08em }
+h2 { margin-bottom: 1.5mm; break-after: avoid }
+dl { margin-bottom: 5mm; border-bottom: 0.2mm solid #bbb }
+dl div { padding: 1.7mm 0; border-top: 0.2mm solid #bbb }
+dt { float: left; width: 24mm; line-height: 13.5pt; letter-spacing: 0 }
+dd { margin-left: 26mm }
+dd, .terms { white-space: pre-wrap; unicode-bidi: plaintext }
+`;

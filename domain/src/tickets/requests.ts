@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { email, freeText, pageQuery, requiredText, uuid } from '../common/fields';
+import { freeText, pageQuery, requiredText, uuid } from '../common/fields';
+import { customerDetailsSchema } from '../customers/schemas';
 import { optionalPrice } from '../money/price';
 import { findMove, ticketStatusSchema } from './status';
 import { unlockFields, unlockProblem, type TypedUnlockCode } from './unlock';
@@ -35,17 +36,7 @@ function checkUnlockCode(code: TypedUnlockCode, context: z.RefinementCtx): void 
 }
 
 export const createTicketSchema = deviceFields
-  .extend({
-    id: uuid,
-    customer: z.object(
-      {
-        name: requiredText(120),
-        phone: requiredText(40),
-        email: email.or(z.literal('')).nullish(),
-      },
-      'Required',
-    ),
-  })
+  .extend({ id: uuid, customer: customerDetailsSchema })
   .superRefine(checkUnlockCode);
 export type CreateTicketRequest = z.infer<typeof createTicketSchema>;
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { instant, uuid } from '../common/fields';
+import { customerSchema } from '../customers/schemas';
 import { jobStatusSchema } from '../jobs/schemas';
 import { notificationSchema } from '../messages/schemas';
 import { ticketStatusSchema } from './status';
@@ -14,12 +15,7 @@ export const ticketSummarySchema = z.object({
   trackingNo: z.string(),
   status: ticketStatusSchema,
   customerId: uuid,
-  customer: z.object({
-    id: uuid,
-    name: z.string(),
-    phone: z.string(),
-    email: z.string().nullable(),
-  }),
+  customer: customerSchema.pick({ id: true, name: true, phone: true, email: true }),
   ...device,
   serial: z.string().nullable(),
   createdAt: instant,

@@ -5,12 +5,14 @@ import { closeForgottenShifts } from '../features/shifts/endShift';
 import { deleteOldPositions } from '../features/shifts/retention';
 import { deleteLapsedInvites } from '../features/staff/invites';
 import { deleteLapsedThrottles } from '../features/throttling/throttle';
+import { clearLapsedUnlockCodes } from '../features/tickets/unlockCodes';
 import type { Chore } from './scheduler';
 
 async function deleteWhatHasLapsed({ db, clock }: Services): Promise<void> {
   await deleteIdleSessions(db, clock.now());
   await deleteLapsedInvites(db, clock.now());
   await deleteLapsedThrottles(db, clock.now());
+  await clearLapsedUnlockCodes(db, clock.now());
 }
 
 /** Each is safe to run in several processes at once. */

@@ -9,6 +9,8 @@ import { shiftRoutes } from './shifts';
 import { shopRoutes } from './shop';
 import { staffRoutes } from './staff';
 import { systemRoutes } from './system';
+import { ticketRoutes } from './tickets';
+import { trackingRoutes } from './tracking';
 import { trailRoutes } from './trails';
 
 export const routes: Route[] = [
@@ -20,6 +22,8 @@ export const routes: Route[] = [
   ...shiftRoutes,
   ...positionRoutes,
   ...customerRoutes,
+  ...ticketRoutes,
+  ...trackingRoutes,
   ...jobRoutes,
   ...geoRoutes,
   ...trailRoutes,

@@ -5,3 +5,4 @@ export * from './installation';
 export * from './jobs';
 export * from './shifts';
 export * from './shops';
+export * from './tickets';

@@ -1,0 +1,46 @@
+import { randomUUID } from 'node:crypto';
+import { createTicket, ticketRequest } from '../support/testTickets';
+import { EVERY_ROLE, type RouteCase, type RouteCases } from './routeCase';
+
+/** A request about a new ticket, which the team's technician has a job for. */
+function aboutTicket(allowed: RouteCase['allowed'], suffix = '', body?: () => object): RouteCase {
+  return {
+    allowed,
+    namesRecord: true,
+    async request({ admin, technician }) {
+      const { id } = await createTicket(admin, { unlockType: 'pin', unlockValue: '0012' });
+      await admin.createJob(technician, { ticketId: id });
+      return { path: `/tickets/${id}${suffix}`, body: body?.() };
+    },
+  };
+}
+
+const cases: RouteCases = {
+  'POST /tickets': {
+    allowed: ['admin', 'counter'],
+    request: async () => ({ body: ticketRequest() }),
+  },
+  'GET /tickets': {
+    allowed: EVERY_ROLE,
+    request: ({ admin }) => createTicket(admin).then(() => ({ path: '/tickets?q=kaya' })),
+  },
+  'GET /tickets/:id': aboutTicket(EVERY_ROLE),
+  'PATCH /tickets/:id': aboutTicket(['admin', 'counter'], '', () => ({ serial: 'A1' })),
+  'POST /tickets/:id/status': aboutTicket(['admin', 'counter'], '/status', () => ({
+    from: 'received',
+    to: 'diagnosing',
+  })),
+  'POST /tickets/:id/work': aboutTicket(EVERY_ROLE, '/work', () => ({
+    id: randomUUID(),
+    text: 'Opened the case',
+    visibleToCustomer: false,
+  })),
+  'POST /tickets/:id/reveal': aboutTicket(['admin', 'counter'], '/reveal'),
+  'GET /public/track/:trackingNo': {
+    allowed: 'public',
+    request: async ({ admin }) => ({
+      path: `/public/track/${(await createTicket(admin)).trackingNo}`,
+    }),
+  },
+};
+export default cases;

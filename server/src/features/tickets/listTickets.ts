@@ -1,0 +1,64 @@
+import type { Page } from '@service-tracking/domain/common/fields';
+import type { TicketQuery } from '@service-tracking/domain/tickets/requests';
+import type { TicketSummary } from '@service-tracking/domain/tickets/schemas';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { Db } from '../../persistence/database';
+import { pageByTime } from '../../persistence/paging';
+import { customers, tickets } from '../../persistence/schema';
+import type { Caller } from '../accounts/caller';
+import { summaryColumns, withIsoTimes } from './readTicket';
+import { searchTerms, type SearchTerms } from './searchTerms';
+import { ticketsVisibleTo } from './ticketRows';
+
+/** How many of the newest tickets a search reads before it turns to the indexes. */
+export const RECENT_TICKETS = 1000;
+
+const NEWEST_FIRST = sql`order by created_at desc, id desc`;
+
+/** Quick for a common word, which fills its page from the newest tickets. */
+function recentMatches(scope: SQL | undefined, { ofTicket, ofCustomer }: SearchTerms): SQL {
+  return sql`
+    select id, created_at
+    from (select * from ${tickets} where ${scope} ${NEWEST_FIRST} limit ${RECENT_TICKETS}) ${tickets}
+    where ${ofTicket}
+      or (select ${ofCustomer} from ${customers} where ${customers.id} = ${tickets.customerId})`;
+}
+
+/** Quick for a rare word, since it reads every match and nothing else. */
+function allMatches(scope: SQL | undefined, terms: SearchTerms, shopId: string): SQL {
+  return sql`
+    select id, created_at from ${tickets} where ${scope} and ${terms.ofTicket}
+    union
+    select id, created_at from ${tickets} where ${scope} and customer_id in
+      (select id from ${customers} where ${customers.shopId} = ${shopId} and ${terms.ofCustomer})`;
+}
+
+export async function listTickets(
+  db: Db,
+  caller: Caller,
+  query: TicketQuery,
+): Promise<Page<TicketSummary>> {
+  const paging = pageByTime(tickets.createdAt, tickets.id, 'latest first', query);
+  const inStatus = query.status && eq(tickets.status, query.status);
+  const scope = and(ticketsVisibleTo(caller), inStatus, paging.where);
+
+  async function pageWhere(where: SQL | undefined): Promise<Page<TicketSummary>> {
+    const rows = await db
+      .select(summaryColumns)
+      .from(tickets)
+      .innerJoin(customers, eq(customers.id, tickets.customerId))
+      .where(where)
+      .orderBy(...paging.orderBy)
+      .limit(paging.limit);
+    return paging.toPage(rows.map(withIsoTimes), (ticket) => ticket.createdAt);
+  }
+
+  const pageOfMatches = (matches: SQL): Promise<Page<TicketSummary>> =>
+    pageWhere(sql`${tickets.id} = any(array(
+      select id from (${matches}) matches ${NEWEST_FIRST} limit ${paging.limit}))`);
+
+  const terms = await searchTerms(db, caller.shopId, query.q ?? '');
+  if (!terms) return pageWhere(scope);
+  const recent = await pageOfMatches(recentMatches(scope, terms));
+  return recent.nextCursor ? recent : pageOfMatches(allMatches(scope, terms, caller.shopId));
+}

@@ -1,0 +1,45 @@
+import type { MoveTicketRequest } from '@service-tracking/domain/tickets/requests';
+import type { Ticket } from '@service-tracking/domain/tickets/schemas';
+import { findMove, isTicketOpen } from '@service-tracking/domain/tickets/status';
+import { eq } from 'drizzle-orm';
+import { Failure, fieldFailure, type Outcome } from '../../common/failure';
+import { inTransaction } from '../../persistence/database';
+import { statusChanges, tickets } from '../../persistence/schema';
+import type { Caller } from '../accounts/caller';
+import type { Services } from '../services';
+import { readTicket } from './readTicket';
+import { lockTicket, NO_SUCH_TICKET, TICKET_CLOSED } from './ticketRows';
+
+const MOVED_MEANWHILE = new Failure(
+  'conflict',
+  'ticket_moved',
+  "This ticket's status has changed meanwhile. Check it before moving it again",
+);
+const NO_SUCH_MOVE = fieldFailure(
+  'invalid',
+  'no_such_move',
+  'to',
+  'A ticket moves one step forward or back, or is cancelled',
+);
+
+export function moveTicket(
+  { db, clock }: Services,
+  caller: Caller,
+  ticketId: string,
+  { from, to, reason }: MoveTicketRequest,
+): Outcome<Ticket> {
+  const { shopId, staffId } = caller;
+  return inTransaction(db, async (tx) => {
+    const ticket = await lockTicket(tx, caller, ticketId);
+    if (!ticket) return NO_SUCH_TICKET;
+    if (!isTicketOpen(ticket.status)) return TICKET_CLOSED;
+    if (ticket.status !== from) return MOVED_MEANWHILE;
+    if (!findMove(from, to)) return NO_SUCH_MOVE;
+
+    const at = clock.now();
+    const closedAt = isTicketOpen(to) ? null : at;
+    await tx.update(tickets).set({ status: to, closedAt }).where(eq(tickets.id, ticketId));
+    await tx.insert(statusChanges).values({ shopId, ticketId, staffId, from, to, reason, at });
+    return readTicket(tx, caller, ticketId, at);
+  });
+}

@@ -1,0 +1,71 @@
+import { toIso } from '@service-tracking/domain/common/time';
+import type { LinkedJob, Ticket, TicketSummary } from '@service-tracking/domain/tickets/schemas';
+import { and, eq } from 'drizzle-orm';
+import type { Outcome } from '../../common/failure';
+import type { Db } from '../../persistence/database';
+import { customers, jobs, staff, tickets } from '../../persistence/schema';
+import type { Caller } from '../accounts/caller';
+import { jobsVisibleTo } from '../jobs/readJobs';
+import { readReveals, readStatusChanges, readWorkEntries } from './history';
+import { NO_SUCH_TICKET, ticketsVisibleTo } from './ticketRows';
+import { unlockTypeAt } from './unlockCodes';
+
+export const summaryColumns = {
+  id: tickets.id,
+  trackingNo: tickets.trackingNo,
+  status: tickets.status,
+  customerId: tickets.customerId,
+  customer: {
+    id: customers.id,
+    name: customers.name,
+    phone: customers.phone,
+    email: customers.email,
+  },
+  category: tickets.category,
+  brand: tickets.brand,
+  model: tickets.model,
+  serial: tickets.serial,
+  createdAt: tickets.createdAt,
+  closedAt: tickets.closedAt,
+};
+
+export function withIsoTimes<Row extends { createdAt: number; closedAt: number | null }>(
+  row: Row,
+): Omit<Row, 'createdAt' | 'closedAt'> & Pick<TicketSummary, 'createdAt' | 'closedAt'> {
+  const { createdAt, closedAt } = row;
+  return { ...row, createdAt: toIso(createdAt), closedAt: closedAt ? toIso(closedAt) : null };
+}
+
+async function readLinkedJobs(db: Db, caller: Caller, ticketId: string): Promise<LinkedJob[]> {
+  const { id, title, status, scheduledAt } = jobs;
+  const rows = await db
+    .select({ id, title, status, scheduledAt, assigneeName: staff.displayName })
+    .from(jobs)
+    .innerJoin(staff, eq(staff.id, jobs.assigneeId))
+    .where(and(jobsVisibleTo(caller), eq(jobs.ticketId, ticketId)))
+    .orderBy(scheduledAt, id);
+  return rows.map((job) => ({ ...job, scheduledAt: toIso(job.scheduledAt) }));
+}
+
+export async function readTicket(db: Db, caller: Caller, id: string, now: number): Outcome<Ticket> {
+  const { fault, accessories, condition, estimate, unlockType, createdBy } = tickets;
+  const details = { fault, accessories, condition, estimate, unlockType, createdBy };
+  const [row] = await db
+    .select({ ...summaryColumns, ...details, createdByName: staff.displayName })
+    .from(tickets)
+    .innerJoin(customers, eq(customers.id, tickets.customerId))
+    .innerJoin(staff, eq(staff.id, createdBy))
+    .where(and(ticketsVisibleTo(caller), eq(tickets.id, id)));
+  if (!row) return NO_SUCH_TICKET;
+
+  const key = { shopId: caller.shopId, id };
+  return {
+    ...withIsoTimes(row),
+    unlockType: unlockTypeAt(row, now),
+    statusChanges: await readStatusChanges(db, key),
+    workEntries: await readWorkEntries(db, key),
+    notifications: [],
+    reveals: caller.role === 'admin' ? await readReveals(db, key) : [],
+    jobs: await readLinkedJobs(db, caller, id),
+  };
+}

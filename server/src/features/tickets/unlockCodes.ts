@@ -1,0 +1,73 @@
+import {
+  UNLOCK_CODE_KEPT_MS,
+  type TypedUnlockCode,
+  type UnlockCode,
+  type UnlockType,
+} from '@service-tracking/domain/tickets/unlock';
+import { and, isNotNull, lte } from 'drizzle-orm';
+import { Failure, type Outcome } from '../../common/failure';
+import { inTransaction, type Db } from '../../persistence/database';
+import { reveals, tickets } from '../../persistence/schema';
+import type { Caller } from '../accounts/caller';
+import type { Keys } from '../secrets/keys';
+import { seal, unseal } from '../secrets/sealing';
+import type { Services } from '../services';
+import { lockTicket, NO_SUCH_TICKET, type TicketRow } from './ticketRows';
+
+type UnlockColumns = Pick<TicketRow, 'unlockType' | 'sealedUnlockCode'>;
+
+const NO_CODE: UnlockColumns = { unlockType: 'none', sealedUnlockCode: null };
+const NOTHING_TO_REVEAL = new Failure(
+  'conflict',
+  'no_unlock_code',
+  'This ticket holds no unlock code. Codes are cleared 30 days after a ticket is closed',
+);
+
+export function unlockColumns(
+  keys: Keys,
+  ticketId: string,
+  { unlockType, unlockValue }: TypedUnlockCode,
+): UnlockColumns {
+  if (!unlockType || !unlockValue) return NO_CODE;
+  return { unlockType, sealedUnlockCode: seal(keys.unlockCodes, ticketId, unlockValue) };
+}
+
+/** A code is gone once its time is up, whether or not it has been cleared yet. */
+export function unlockTypeAt(
+  { unlockType, closedAt }: Pick<TicketRow, 'unlockType' | 'closedAt'>,
+  now: number,
+): UnlockType {
+  return closedAt !== null && closedAt <= now - UNLOCK_CODE_KEPT_MS ? 'none' : unlockType;
+}
+
+/** The code leaves this function only after its entry in the log has been committed. */
+export function revealUnlockCode(
+  { db, clock, keys }: Services,
+  caller: Caller,
+  ticketId: string,
+): Outcome<UnlockCode> {
+  return inTransaction(db, async (tx) => {
+    const ticket = await lockTicket(tx, caller, ticketId);
+    if (!ticket) return NO_SUCH_TICKET;
+    const at = clock.now();
+    const unlockType = unlockTypeAt(ticket, at);
+    if (unlockType === 'none' || !ticket.sealedUnlockCode) return NOTHING_TO_REVEAL;
+
+    const { shopId, staffId } = caller;
+    await tx.insert(reveals).values({ shopId, ticketId, staffId, at });
+    return { unlockType, unlockValue: unseal(keys.unlockCodes, ticketId, ticket.sealedUnlockCode) };
+  });
+}
+
+const holdsCode = isNotNull(tickets.sealedUnlockCode);
+
+export async function clearLapsedUnlockCodes(db: Db, now: number): Promise<void> {
+  const hasLapsed = lte(tickets.closedAt, now - UNLOCK_CODE_KEPT_MS);
+  await db.update(tickets).set(NO_CODE).where(and(holdsCode, hasLapsed));
+}
+
+/** Gives the number of codes that there were. */
+export async function clearAllUnlockCodes(db: Db): Promise<number> {
+  const { rowCount } = await db.update(tickets).set(NO_CODE).where(holdsCode);
+  return rowCount ?? 0;
+}

@@ -1,0 +1,114 @@
+import { TICKET_STATUSES } from '@service-tracking/domain/tickets/status';
+import { UNLOCK_TYPES } from '@service-tracking/domain/tickets/unlock';
+import { isNotNull } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  foreignKey,
+  index,
+  numeric,
+  pgTable,
+  text,
+  unique,
+  uuid,
+  type AnyPgColumn,
+  type ForeignKeyBuilder,
+} from 'drizzle-orm/pg-core';
+import { staffOfSameShop } from './accounts';
+import { time } from './columns';
+import { customerOfSameShop } from './customers';
+
+export const tickets = pgTable(
+  'tickets',
+  {
+    id: uuid().primaryKey(),
+    shopId: uuid().notNull(),
+    trackingNo: text().notNull().unique('ticket_tracking_no'),
+    customerId: uuid().notNull(),
+    category: text().notNull(),
+    brand: text().notNull(),
+    model: text().notNull(),
+    serial: text(),
+    fault: text().notNull(),
+    accessories: text().array().notNull(),
+    condition: text(),
+    unlockType: text({ enum: UNLOCK_TYPES }).notNull(),
+    sealedUnlockCode: text(),
+    estimate: numeric(),
+    status: text({ enum: TICKET_STATUSES }).notNull(),
+    /** Always `ticketSearchText` of this row. */
+    search: text().notNull(),
+    createdBy: uuid().notNull(),
+    createdAt: time().notNull(),
+    closedAt: time(),
+  },
+  (table) => [
+    unique('ticket_in_shop').on(table.shopId, table.id),
+    customerOfSameShop('tickets_customer', table.shopId, table.customerId),
+    staffOfSameShop('tickets_creator', table.shopId, table.createdBy),
+    index('tickets_by_time').on(table.shopId, table.createdAt, table.id),
+    index('tickets_by_status').on(table.shopId, table.status, table.createdAt, table.id),
+    index('tickets_by_customer').on(table.customerId),
+    // With fastupdate every search would also read through a list of the latest entries.
+    index('tickets_by_text')
+      .using('gin', table.search.op('gin_trgm_ops'))
+      .with({ fastupdate: false }),
+    index('tickets_with_code').on(table.closedAt).where(isNotNull(table.sealedUnlockCode)),
+  ],
+);
+
+/** A link that can only point to a ticket of the row's own shop. */
+export function ticketOfSameShop(
+  name: string,
+  shopId: AnyPgColumn,
+  ticketId: AnyPgColumn,
+): ForeignKeyBuilder {
+  return foreignKey({
+    name,
+    columns: [shopId, ticketId],
+    foreignColumns: [tickets.shopId, tickets.id],
+  }).onDelete('cascade');
+}
+
+/** Who did something to a ticket, and when. */
+const historyColumns = () => ({
+  id: uuid().primaryKey().defaultRandom(),
+  /** Keeps the order where clocks cannot: within a millisecond, and across processes. */
+  position: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
+  shopId: uuid().notNull(),
+  ticketId: uuid().notNull(),
+  staffId: uuid().notNull(),
+  at: time().notNull(),
+});
+
+const historyLinks =
+  (name: string) =>
+  ({ shopId, ticketId, staffId }: Record<'shopId' | 'ticketId' | 'staffId', AnyPgColumn>) => [
+    ticketOfSameShop(`${name}_ticket`, shopId, ticketId),
+    staffOfSameShop(`${name}_staff`, shopId, staffId),
+    index(`${name}_by_ticket`).on(shopId, ticketId),
+  ];
+
+export const statusChanges = pgTable(
+  'status_changes',
+  {
+    ...historyColumns(),
+    from: text({ enum: TICKET_STATUSES }).notNull(),
+    to: text({ enum: TICKET_STATUSES }).notNull(),
+    reason: text(),
+  },
+  historyLinks('status_changes'),
+);
+
+export const workEntries = pgTable(
+  'work_entries',
+  {
+    ...historyColumns(),
+    text: text().notNull(),
+    cost: numeric(),
+    visibleToCustomer: boolean().notNull(),
+  },
+  historyLinks('work_entries'),
+);
+
+export const reveals = pgTable('reveals', historyColumns(), historyLinks('reveals'));

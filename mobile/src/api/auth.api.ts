@@ -1,9 +1,12 @@
 import {
   identitySchema,
   sessionSchema,
+  type ChangePasswordRequest,
   type CreateShopRequest,
+  type DeleteAccountRequest,
   type Identity,
   type JoinRequest,
+  type ResetPasswordRequest,
   type Session,
   type SignInRequest,
 } from '@service-tracking/domain/accounts/schemas';
@@ -26,6 +29,18 @@ export function joinShop(request: JoinRequest): Promise<Session> {
   return requestSession('/auth/join', request);
 }
 
+export function resetPassword(request: ResetPasswordRequest): Promise<Session> {
+  return requestSession('/auth/reset-password', request);
+}
+
 export async function fetchIdentity(): Promise<Identity> {
   return identitySchema.parse((await apiClient.get('/me')).data);
+}
+
+export async function changePassword(request: ChangePasswordRequest): Promise<void> {
+  await apiClient.post('/me/password', request);
+}
+
+export async function deleteAccount(request: DeleteAccountRequest): Promise<void> {
+  await apiClient.post('/me/delete', request);
 }

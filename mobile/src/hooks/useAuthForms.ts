@@ -1,13 +1,15 @@
 import {
   createShopSchema,
   joinSchema,
+  resetPasswordSchema,
   signInSchema,
   type CreateShopRequest,
   type JoinRequest,
+  type ResetPasswordRequest,
   type SignInRequest,
 } from '@service-tracking/domain/accounts/schemas';
 import { getCalendars, getLocales } from 'expo-localization';
-import { createShop, joinShop, signIn } from '../api/auth.api';
+import { createShop, joinShop, resetPassword, signIn } from '../api/auth.api';
 import { beginSession } from '../store/sessionStore';
 import { guessShopLocale } from '../utils/shopLocale';
 import { useSchemaForm, type SchemaForm } from './useSchemaForm';
@@ -30,5 +32,11 @@ export function useCreateShopForm(): SchemaForm<CreateShopRequest, CreateShopReq
 export function useJoinForm(inviteCode = ''): SchemaForm<JoinRequest, JoinRequest> {
   return useSchemaForm(joinSchema, { inviteCode, ...NEW_ACCOUNT }, (request) =>
     joinShop(request).then(beginSession),
+  );
+}
+
+export function useResetPasswordForm(): SchemaForm<ResetPasswordRequest, ResetPasswordRequest> {
+  return useSchemaForm(resetPasswordSchema, { email: '', code: '', newPassword: '' }, (request) =>
+    resetPassword(request).then(beginSession),
   );
 }

@@ -3,10 +3,16 @@ import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/r
 import { billing } from '../api/billing';
 import { shopQuery } from './useShop';
 
-export function useBilling(action: 'purchase' | 'restore'): UseMutationResult<Plan, Error, void> {
+export function useBilling(
+  action: 'purchase' | 'restore',
+  onDone: (plan: Plan) => void,
+): UseMutationResult<Plan, Error, void> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => billing[action](),
-    onSuccess: () => queryClient.invalidateQueries(shopQuery),
+    async onSuccess(plan) {
+      await queryClient.invalidateQueries(shopQuery);
+      onDone(plan);
+    },
   });
 }

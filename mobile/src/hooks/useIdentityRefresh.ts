@@ -1,16 +1,18 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import { fetchIdentity } from '../api/auth.api';
 import { updateIdentity } from '../store/sessionStore';
 
+export const identityQuery = queryOptions({
+  queryKey: ['me'],
+  meta: { persist: false },
+  async queryFn() {
+    const identity = await fetchIdentity();
+    await updateIdentity(identity);
+    return identity;
+  },
+});
+
 /** Asks who the user is now: at start, in the foreground again, and on reconnecting. */
 export function useIdentityRefresh(): void {
-  useQuery({
-    queryKey: ['me'],
-    meta: { persist: false },
-    async queryFn() {
-      const identity = await fetchIdentity();
-      await updateIdentity(identity);
-      return identity;
-    },
-  });
+  useQuery(identityQuery);
 }

@@ -4,9 +4,17 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IdentityContext, useIdentity } from '../hooks/useIdentity';
+import { ChangePasswordScreen } from '../screens/account/ChangePasswordScreen';
+import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { CreateShopScreen } from '../screens/auth/CreateShopScreen';
 import { JoinScreen } from '../screens/auth/JoinScreen';
+import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
+import { ShopDetailsScreen } from '../screens/settings/ShopDetailsScreen';
+import { SlipTermsScreen } from '../screens/settings/SlipTermsScreen';
+import { SubscriptionScreen } from '../screens/settings/SubscriptionScreen';
+import { TemplatesScreen } from '../screens/settings/TemplatesScreen';
+import { MemberScreen } from '../screens/staff/MemberScreen';
 import { StaffScreen } from '../screens/staff/StaffScreen';
 import { TrackingScreen } from '../screens/tracking/TrackingScreen';
 import { TrailScreen } from '../screens/trail/TrailScreen';
@@ -32,6 +40,7 @@ function SignedOutStack(): ReactElement {
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="CreateShop" component={CreateShopScreen} />
       <Stack.Screen name="Join" component={JoinScreen} />
+      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
       <Stack.Screen name="Track" component={TrackingScreen} />
     </Stack.Navigator>
   );
@@ -44,7 +53,18 @@ function SignedInStack(): ReactElement {
       <Stack.Screen name="Tabs" component={RoleTabs} />
       <Stack.Screen name="Slip" component={SlipScreen} />
       <Stack.Screen name="Track" component={TrackingScreen} />
-      {role === 'admin' && <Stack.Screen name="Staff" component={StaffScreen} />}
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      {role === 'admin' && (
+        <Stack.Group>
+          <Stack.Screen name="Staff" component={StaffScreen} />
+          <Stack.Screen name="Member" component={MemberScreen} />
+          <Stack.Screen name="ShopDetails" component={ShopDetailsScreen} />
+          <Stack.Screen name="Templates" component={TemplatesScreen} />
+          <Stack.Screen name="SlipTerms" component={SlipTermsScreen} />
+          <Stack.Screen name="Subscription" component={SubscriptionScreen} />
+        </Stack.Group>
+      )}
       {role === 'admin' && <Stack.Screen name="Trail" component={TrailScreen} />}
     </Stack.Navigator>
   );

@@ -11,9 +11,17 @@ export type TabRoutes = {
 export type StackRoutes = {
   SignIn: undefined;
   CreateShop: undefined;
+  ResetPassword: undefined;
   Join: { code?: string } | undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Staff: undefined;
+  Member: { id: string };
+  ShopDetails: undefined;
+  Templates: undefined;
+  SlipTerms: undefined;
+  Subscription: undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
   Slip: { ticketId: string };
   Track: { trackingNo?: string } | undefined;
   Trail: { staffId: string; displayName?: string };

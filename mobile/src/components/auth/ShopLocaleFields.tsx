@@ -1,42 +1,39 @@
 import { mdiCashMultiple, mdiClockOutline, mdiEarth } from '@mdi/js';
-import type { CreateShopRequest } from '@service-tracking/domain/accounts/schemas';
+import type { ShopLocale } from '@service-tracking/domain/shops/locale';
 import type { ReactElement } from 'react';
-import type { Control } from 'react-hook-form';
+import type { Control, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { FormField } from '../common';
 
-interface Props {
-  control: Control<CreateShopRequest>;
+interface Props<Values extends ShopLocale> {
+  control: Control<Values>;
+  hint: string;
 }
 
-export function ShopLocaleFields({ control }: Props): ReactElement {
+export function ShopLocaleFields<Values extends ShopLocale>({
+  control,
+  hint,
+}: Props<Values>): ReactElement {
   const { t } = useTranslation('auth');
-  const code = { control, autoCapitalize: 'characters', autoCorrect: false } as const;
+  const field = (name: keyof ShopLocale) => ({
+    control,
+    name: name as Path<Values>,
+    label: t(`fields.${name}`),
+    autoCorrect: false,
+  });
   return (
     <>
       <View style={styles.pair}>
         <View style={styles.half}>
-          <FormField {...code} name="country" label={t('fields.country')} icon={mdiEarth} />
+          <FormField {...field('country')} autoCapitalize="characters" icon={mdiEarth} />
         </View>
         <View style={styles.half}>
-          <FormField
-            {...code}
-            name="currency"
-            label={t('fields.currency')}
-            icon={mdiCashMultiple}
-          />
+          <FormField {...field('currency')} autoCapitalize="characters" icon={mdiCashMultiple} />
         </View>
       </View>
-      <FormField
-        {...code}
-        autoCapitalize="none"
-        name="timeZone"
-        label={t('fields.timeZone')}
-        hint={t('fields.localeHint')}
-        icon={mdiClockOutline}
-      />
+      <FormField {...field('timeZone')} autoCapitalize="none" hint={hint} icon={mdiClockOutline} />
     </>
   );
 }

@@ -1,17 +1,38 @@
-import { mdiAccountOutline, mdiEmailOutline, mdiLockOutline } from '@mdi/js';
+import { mdiAccountOutline, mdiEmailOutline } from '@mdi/js';
 import type { ReactElement } from 'react';
-import type { Path } from 'react-hook-form';
+import type { FieldValues, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { SchemaForm } from '../../hooks/useSchemaForm';
 import { FormField } from '../common';
+import { PasswordField } from './PasswordField';
 
 interface Credentials {
   email: string;
   password: string;
 }
 
-interface Props<Values extends Credentials> {
+interface Props<Values extends FieldValues> {
   form: SchemaForm<Values, Values>;
+}
+
+export function EmailField<Values extends { email: string }>({
+  form,
+  next,
+}: Props<Values> & { next: Path<Values> }): ReactElement {
+  const { t } = useTranslation('auth');
+  return (
+    <FormField
+      control={form.control}
+      name={'email' as Path<Values>}
+      label={t('fields.email')}
+      icon={mdiEmailOutline}
+      inputMode="email"
+      autoComplete="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...form.thenFocus(next)}
+    />
+  );
 }
 
 /** E-mail and password, which end a form: Enter in the password submits it. */
@@ -23,30 +44,8 @@ export function CredentialFields<Values extends Credentials>({
   const password = 'password' as Path<Values>;
   return (
     <>
-      <FormField
-        control={form.control}
-        name={'email' as Path<Values>}
-        label={t('fields.email')}
-        icon={mdiEmailOutline}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        {...form.thenFocus(password)}
-      />
-      <FormField
-        control={form.control}
-        name={password}
-        label={t('fields.password')}
-        hint={isNew ? t('fields.passwordHint') : undefined}
-        icon={mdiLockOutline}
-        secureTextEntry
-        autoComplete={isNew ? 'new-password' : 'current-password'}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="go"
-        onSubmitEditing={form.submit}
-      />
+      <EmailField form={form} next={password} />
+      <PasswordField form={form} name={password} label={t('fields.password')} isNew={isNew} />
     </>
   );
 }

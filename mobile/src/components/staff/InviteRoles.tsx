@@ -4,9 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useCreateInvite } from '../../hooks/useStaff';
 import { errorText } from '../../utils/errorText';
 import { Banner, ListRow, Spinner } from '../common';
-import { ROLE_LOOKS } from './roleLooks';
-
-const COMMONEST_FIRST = ['technician', 'counter', 'admin'] as const;
+import { COMMONEST_ROLE_FIRST, ROLE_LOOKS } from './roleLooks';
 
 /** Choosing a role makes the invite. */
 export function InviteRoles({ onCreated }: { onCreated: (invite: Invite) => void }): ReactElement {
@@ -16,12 +14,12 @@ export function InviteRoles({ onCreated }: { onCreated: (invite: Invite) => void
   return (
     <>
       {create.error && <Banner accent="red" message={errorText(create.error)} />}
-      {COMMONEST_FIRST.map((role) => (
+      {COMMONEST_ROLE_FIRST.map((role) => (
         <ListRow
           key={role}
           {...ROLE_LOOKS[role]}
           title={t(`common:roles.${role}`)}
-          subtitle={t(`invite.roles.${role}`)}
+          subtitle={t(`role.does.${role}`)}
           onPress={() => create.mutate(role, { onSuccess: onCreated })}
         />
       ))}

@@ -8,3 +8,5 @@ export const ROLE_LOOKS: Record<Role, { icon: IconPath; accent: AccentName }> = 
   counter: { icon: mdiCashRegister, accent: 'indigo' },
   technician: { icon: mdiWrenchOutline, accent: 'green' },
 };
+
+export const COMMONEST_ROLE_FIRST = ['technician', 'counter', 'admin'] as const;

@@ -1,60 +1,45 @@
-import { mdiAccountGroupOutline, mdiStorefrontOutline } from '@mdi/js';
+import { mdiAccountRemoveOutline, mdiLockReset } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Avatar, ListRow, Pill, Screen, Section, Text } from '../../components/common';
-import { ROLE_LOOKS } from '../../components/staff/roleLooks';
+import { StyleSheet } from 'react-native';
+import { ListRow, Screen, Section, Text } from '../../components/common';
+import { Profile } from '../../components/settings/Profile';
+import { ShopSection } from '../../components/settings/ShopSection';
 import { useIdentity } from '../../hooks/useIdentity';
 import { spacing } from '../../theme';
 import { SignOutButton } from './SignOutButton';
 
 export function AccountScreen(): ReactElement {
-  const { t } = useTranslation(['auth', 'common', 'staff']);
-  const navigation = useNavigation();
-  const { staff, shop, email } = useIdentity();
+  const { t } = useTranslation('account');
+  const { navigate } = useNavigation();
+  const { staff, email } = useIdentity();
   return (
-    <Screen>
-      <View style={styles.profile}>
-        <Avatar name={staff.displayName} size={80} />
-        <View style={styles.names}>
-          <Text role="heading" variant="title" centered>
-            {staff.displayName}
-          </Text>
-          <Text tone="muted" centered>
-            {email}
-          </Text>
-        </View>
-        <Pill label={t(`common:roles.${staff.role}`)} {...ROLE_LOOKS[staff.role]} />
-      </View>
-      <Section title={t('account.shop')}>
+    <Screen contentStyle={styles.content}>
+      <Profile person={{ ...staff, email }} />
+      <ShopSection />
+      <Section title={t('title')}>
         <ListRow
           plain
-          icon={mdiStorefrontOutline}
-          title={shop.name}
-          subtitle={[shop.country, shop.currency, shop.timeZone].join(' · ')}
+          icon={mdiLockReset}
+          title={t('password.title')}
+          onPress={() => navigate('ChangePassword')}
         />
-        {staff.role === 'admin' && (
-          <ListRow
-            plain
-            icon={mdiAccountGroupOutline}
-            accent="green"
-            title={t('staff:title')}
-            subtitle={t('staff:summary')}
-            onPress={() => navigation.navigate('Staff')}
-          />
-        )}
+        <ListRow
+          plain
+          icon={mdiAccountRemoveOutline}
+          accent="red"
+          title={t('delete.title')}
+          onPress={() => navigate('DeleteAccount')}
+        />
       </Section>
       <SignOutButton />
       <Text variant="caption" tone="muted" centered>
-        {t('account.version', { version: Constants.expoConfig?.version })}
+        {t('version', { version: Constants.expoConfig?.version })}
       </Text>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  profile: { alignItems: 'center', gap: spacing.md, paddingTop: spacing.xxl },
-  names: { alignSelf: 'stretch' },
-});
+const styles = StyleSheet.create({ content: { paddingTop: spacing.xxl } });

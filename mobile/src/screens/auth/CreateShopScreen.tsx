@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NewAccountFields } from '../../components/auth/accountFields';
 import { ShopLocaleFields } from '../../components/auth/ShopLocaleFields';
-import { Banner, Button, DiscardGuard, FormField, Panel, Screen } from '../../components/common';
+import { FormField, Panel, Screen } from '../../components/common';
+import { FormEnd } from '../../components/settings/FormEnd';
 import { useCreateShopForm } from '../../hooks/useAuthForms';
 import type { ScreenProps } from '../../navigation/routes';
 import { layout } from '../../theme';
@@ -26,14 +27,12 @@ export function CreateShopScreen({ navigation }: ScreenProps<'CreateShop'>): Rea
           autoCapitalize="words"
           {...form.thenFocus('displayName')}
         />
-        <ShopLocaleFields control={form.control} />
+        <ShopLocaleFields control={form.control} hint={t('fields.localeHint')} />
       </Panel>
       <Panel role="group" aria-label={t('createShop.account')}>
         <NewAccountFields form={form} />
       </Panel>
-      {!!form.failure && <Banner accent="red" message={form.failure} />}
-      <Button label={t('createShop.submit')} busy={form.busy} onPress={form.submit} />
-      <DiscardGuard unsaved={form.unsaved} />
+      <FormEnd form={form} label={t('createShop.submit')} />
     </Screen>
   );
 }

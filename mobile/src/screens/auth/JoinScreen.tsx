@@ -2,7 +2,8 @@ import { mdiTicketConfirmationOutline } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NewAccountFields } from '../../components/auth/accountFields';
-import { Banner, Button, DiscardGuard, FormField, Panel, Screen } from '../../components/common';
+import { FormField, Panel, Screen } from '../../components/common';
+import { FormEnd } from '../../components/settings/FormEnd';
 import { useJoinForm } from '../../hooks/useAuthForms';
 import type { ScreenProps } from '../../navigation/routes';
 import { layout } from '../../theme';
@@ -32,9 +33,7 @@ export function JoinScreen({ navigation, route }: ScreenProps<'Join'>): ReactEle
       <Panel>
         <NewAccountFields form={form} />
       </Panel>
-      {!!form.failure && <Banner accent="red" message={form.failure} />}
-      <Button label={t('join.submit')} busy={form.busy} onPress={form.submit} />
-      <DiscardGuard unsaved={form.unsaved} />
+      <FormEnd form={form} label={t('join.submit')} />
     </Screen>
   );
 }

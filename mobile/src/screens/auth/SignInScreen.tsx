@@ -31,6 +31,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
           onPress={form.submit}
           style={styles.submit}
         />
+        <Button
+          compact
+          variant="link"
+          label={t('reset.offer')}
+          onPress={() => navigation.navigate('ResetPassword')}
+        />
       </Panel>
       <Section>
         <ListRow

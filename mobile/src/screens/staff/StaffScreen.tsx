@@ -1,4 +1,5 @@
 import { mdiAccountPlusOutline, mdiTicketConfirmationOutline } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
 import type { Invite, StaffListing } from '@service-tracking/domain/accounts/schemas';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,6 +24,7 @@ import type { ScreenProps } from '../../navigation/routes';
 
 function Members({ members }: { members: StaffListing[] }): ReactElement {
   const { t } = useTranslation(['staff', 'common']);
+  const { navigate } = useNavigation();
   const me = useIdentity().staff;
   return (
     <>
@@ -35,6 +37,7 @@ function Members({ members }: { members: StaffListing[] }): ReactElement {
             title={id === me.id ? t('you', { name: displayName }) : displayName}
             subtitle={email}
             trailing={<Pill label={t(`common:roles.${role}`)} accent={ROLE_LOOKS[role].accent} />}
+            onPress={() => navigate('Member', { id })}
           />
         ))}
       </Section>

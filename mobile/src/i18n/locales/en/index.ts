@@ -1,8 +1,10 @@
+import account from './account.json';
 import auth from './auth.json';
 import billing from './billing.json';
 import common from './common.json';
 import customers from './customers.json';
 import outbox from './outbox.json';
+import settings from './settings.json';
 import shift from './shift.json';
 import staff from './staff.json';
 import jobStatus from './jobStatus.json';
@@ -15,6 +17,7 @@ import trail from './trail.json';
 
 /** One namespace for each feature. */
 export const en = {
+  account,
   auth,
   billing,
   common,
@@ -25,6 +28,7 @@ export const en = {
   map,
   messages,
   sentences: {},
+  settings,
   shift,
   slip,
   tickets,

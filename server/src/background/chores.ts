@@ -1,5 +1,7 @@
 import { HOUR, MINUTE } from '@service-tracking/domain/common/time';
+import { CHANNELS } from '@service-tracking/domain/messages/schemas';
 import { deleteIdleSessions } from '../features/accounts/sessions';
+import { sendDueMessages } from '../features/messages/worker';
 import type { Services } from '../features/services';
 import { closeForgottenShifts } from '../features/shifts/endShift';
 import { deleteOldPositions } from '../features/shifts/retention';
@@ -32,4 +34,9 @@ export const chores: Chore[] = [
     everyMs: HOUR,
     run: deleteWhatHasLapsed,
   },
+  ...CHANNELS.map((channel): Chore => ({
+    name: `send ${channel}`,
+    everyMs: 0,
+    run: (services, stop) => sendDueMessages(services, channel, stop),
+  })),
 ];

@@ -4,6 +4,7 @@ import { authRoutes } from './auth';
 import { customerRoutes } from './customers';
 import { geoRoutes } from './geo';
 import { jobRoutes } from './jobs';
+import { messageRoutes } from './messages';
 import { positionRoutes } from './positions';
 import { shiftRoutes } from './shifts';
 import { shopRoutes } from './shop';
@@ -27,4 +28,5 @@ export const routes: Route[] = [
   ...jobRoutes,
   ...geoRoutes,
   ...trailRoutes,
+  ...messageRoutes,
 ];

@@ -3,6 +3,7 @@ export * from './addresses';
 export * from './customers';
 export * from './installation';
 export * from './jobs';
+export * from './notifications';
 export * from './shifts';
 export * from './shops';
 export * from './tickets';

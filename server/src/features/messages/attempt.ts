@@ -1,0 +1,42 @@
+import { SECOND } from '@service-tracking/domain/common/time';
+import { retryTime } from '@service-tracking/domain/messages/retries';
+import type { Services } from '../services';
+import { spend } from '../throttling/throttle';
+import { recordFailure, recordSent, type ClaimedMessage } from './leases';
+import { messagesOfShop } from './limits';
+import { realChannels } from './realChannels';
+import { senderFor } from './senders/send';
+import { SendError } from './senders/sender';
+
+/** Well inside the lease, so that no other process takes a message that is still on its way. */
+const SEND_TIMEOUT_MS = 20 * SECOND;
+const NO_ANSWER = 'The sender did not answer in time';
+
+/** Sends a claimed message once and records how it went. If cut off, it stays under its lease. */
+export async function attempt(
+  { db, settings, log }: Services,
+  message: ClaimedMessage,
+  claimedAt: number,
+  cutOff: AbortSignal,
+): Promise<void> {
+  const { id, shopId, channel, to, subject, body, attempts } = message;
+  const overLimit =
+    attempts === 1 && (await spend(db, messagesOfShop(settings), shopId, claimedAt));
+  if (overLimit) return recordFailure(db, message, overLimit.message, null);
+
+  const timeout = AbortSignal.timeout(SEND_TIMEOUT_MS);
+  const signal = AbortSignal.any([timeout, cutOff]);
+  try {
+    await senderFor(settings)(channel, to, body, { id, subject, signal });
+  } catch (error) {
+    if (cutOff.aborted) return;
+    if (!timeout.aborted && !(error instanceof SendError)) throw error;
+    const { message: stated, cause } = error as SendError;
+    const reason = timeout.aborted ? NO_ANSWER : stated;
+    // The cause's own text may quote an address or a password.
+    const code = (cause as NodeJS.ErrnoException | undefined)?.code;
+    log.warn({ id, channel, attempts, reason, code }, 'A message was not sent');
+    return recordFailure(db, message, reason, retryTime(attempts, claimedAt));
+  }
+  await recordSent(db, message, !realChannels(settings)[channel]);
+}

@@ -1,0 +1,59 @@
+import { MINUTE } from '@service-tracking/domain/common/time';
+import type { Channel } from '@service-tracking/domain/messages/schemas';
+import { and, eq, inArray, lte, sql } from 'drizzle-orm';
+import type { Db } from '../../persistence/database';
+import { notifications } from '../../persistence/schema';
+
+/** A claim moves the next attempt this far off, so that a process which dies loses nothing. */
+const LEASE_MS = MINUTE;
+
+export type ClaimedMessage = typeof notifications.$inferSelect;
+
+export function claimDue(
+  db: Db,
+  channel: Channel,
+  limit: number,
+  now: number,
+): Promise<ClaimedMessage[]> {
+  const due = db.$with('due').as(
+    db
+      .select({ id: notifications.id })
+      .from(notifications)
+      .where(and(eq(notifications.channel, channel), lte(notifications.nextAttemptAt, now)))
+      .orderBy(notifications.nextAttemptAt)
+      .limit(limit)
+      .for('update', { skipLocked: true }),
+  );
+  return db
+    .with(due)
+    .update(notifications)
+    .set({ attempts: sql`${notifications.attempts} + 1`, nextAttemptAt: now + LEASE_MS })
+    .where(inArray(notifications.id, db.select().from(due)))
+    .returning();
+}
+
+export async function recordSent(db: Db, { id }: ClaimedMessage, standIn: boolean): Promise<void> {
+  await db
+    .update(notifications)
+    .set({ state: 'sent', standIn, error: null, nextAttemptAt: null })
+    .where(eq(notifications.id, id));
+}
+
+/** Without a `retryAt` the failure is final. It is dropped if a later attempt has taken over. */
+export async function recordFailure(
+  db: Db,
+  { id, attempts }: ClaimedMessage,
+  error: string,
+  retryAt: number | null,
+): Promise<void> {
+  await db
+    .update(notifications)
+    .set({ state: retryAt === null ? 'failed' : 'queued', error, nextAttemptAt: retryAt })
+    .where(
+      and(
+        eq(notifications.id, id),
+        eq(notifications.attempts, attempts),
+        eq(notifications.state, 'queued'),
+      ),
+    );
+}

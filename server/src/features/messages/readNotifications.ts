@@ -1,0 +1,20 @@
+import { toIso } from '@service-tracking/domain/common/time';
+import type { Notification } from '@service-tracking/domain/messages/schemas';
+import { and, eq } from 'drizzle-orm';
+import type { Db } from '../../persistence/database';
+import { notifications } from '../../persistence/schema';
+import type { TicketOfShop } from './queueMessages';
+
+/** Earliest first. */
+export async function readNotifications(db: Db, ticket: TicketOfShop): Promise<Notification[]> {
+  const rows = await db
+    .select()
+    .from(notifications)
+    .where(and(eq(notifications.shopId, ticket.shopId), eq(notifications.ticketId, ticket.id)))
+    .orderBy(notifications.position);
+  return rows.map(({ position, shopId, subject, at, nextAttemptAt, ...fields }) => ({
+    ...fields,
+    at: toIso(at),
+    nextAttemptAt: nextAttemptAt === null ? null : toIso(nextAttemptAt),
+  }));
+}

@@ -1,0 +1,34 @@
+import type { Channel, Notification } from '@service-tracking/domain/messages/schemas';
+import { Failure, type Outcome } from '../../common/failure';
+import { inTransaction } from '../../persistence/database';
+import type { Caller } from '../accounts/caller';
+import type { Services } from '../services';
+import { refuseIfSpent, spend } from '../throttling/throttle';
+import { lockTicket, NO_SUCH_TICKET } from '../tickets/ticketRows';
+import { messagesOfShop, RESENDS_OF_TICKET } from './limits';
+import { queueMessages } from './queueMessages';
+import { readNotifications } from './readNotifications';
+
+const NO_ADDRESS = new Failure('conflict', 'no_address', 'This customer has no e-mail address');
+
+/** Writes the messages afresh, so a corrected number or a newer status is what goes out. */
+export function resendMessages(
+  { db, clock, settings }: Services,
+  caller: Caller,
+  ticketId: string,
+  channel: Channel | undefined,
+): Outcome<{ notifications: Notification[] }> {
+  const now = clock.now();
+  return inTransaction(db, async (tx) => {
+    const ticket = await lockTicket(tx, caller, ticketId);
+    if (!ticket) return NO_SUCH_TICKET;
+
+    const refusal =
+      (await refuseIfSpent(tx, messagesOfShop(settings), ticket.shopId, now)) ??
+      (await spend(tx, RESENDS_OF_TICKET, ticket.id, now));
+    if (refusal) return refusal;
+
+    const queued = await queueMessages(tx, ticket, now, channel && [channel]);
+    return queued === 0 ? NO_ADDRESS : { notifications: await readNotifications(tx, ticket) };
+  });
+}

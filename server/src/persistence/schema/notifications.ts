@@ -1,0 +1,34 @@
+import { CHANNELS, NOTIFICATION_STATES } from '@service-tracking/domain/messages/schemas';
+import { isNotNull } from 'drizzle-orm';
+import { bigint, boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { time } from './columns';
+import { ticketOfSameShop } from './tickets';
+
+/** Each ticket's messages to its customer, and the queue from which they are sent. */
+export const notifications = pgTable(
+  'notifications',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    position: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
+    shopId: uuid().notNull(),
+    ticketId: uuid().notNull(),
+    channel: text({ enum: CHANNELS }).notNull(),
+    to: text().notNull(),
+    subject: text().notNull(),
+    body: text().notNull(),
+    state: text({ enum: NOTIFICATION_STATES }).notNull().default('queued'),
+    standIn: boolean().notNull().default(false),
+    error: text(),
+    attempts: integer().notNull().default(0),
+    at: time().notNull(),
+    /** Set exactly while it is queued. */
+    nextAttemptAt: time(),
+  },
+  (table) => [
+    ticketOfSameShop('notifications_ticket', table.shopId, table.ticketId),
+    index('notifications_by_ticket').on(table.shopId, table.ticketId),
+    index('queued_notifications')
+      .on(table.channel, table.nextAttemptAt)
+      .where(isNotNull(table.nextAttemptAt)),
+  ],
+);

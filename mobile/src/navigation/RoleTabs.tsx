@@ -2,6 +2,7 @@ import {
   mdiAccountCircleOutline,
   mdiBriefcaseOutline,
   mdiCogOutline,
+  mdiDevices,
   mdiMapMarkerPath,
   mdiMapOutline,
 } from '@mdi/js';
@@ -13,10 +14,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, type IconPath } from '../components/common';
 import { useIdentity } from '../hooks/useIdentity';
+import { useRegisterAction } from '../hooks/useRegisterAction';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { JobsScreen } from '../screens/jobs/JobsScreen';
 import { MyDayScreen } from '../screens/trail/MyDayScreen';
 import { StaffMapScreen } from '../screens/map/StaffMapScreen';
+import { ServicesScreen } from '../screens/tickets/ServicesScreen';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
@@ -30,8 +33,20 @@ function tab(title: string, icon: IconPath): BottomTabNavigationOptions {
 export function RoleTabs(): ReactElement {
   const { t } = useTranslation();
   const { role } = useIdentity().staff;
+  const register = useRegisterAction();
+  const atCounter = role !== 'technician';
   return (
-    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(bar) => <TabBar {...bar} />}>
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(bar) => <TabBar {...bar} centreAction={atCounter ? register : undefined} />}
+    >
+      {atCounter && (
+        <Tabs.Screen
+          name="Services"
+          component={ServicesScreen}
+          options={tab(t('tabs.services'), mdiDevices)}
+        />
+      )}
       {role === 'admin' && (
         <Tabs.Screen
           name="Map"

@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hide as hideSplash } from 'expo-splash-screen';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IdentityContext, useIdentity } from '../hooks/useIdentity';
 import { ChangePasswordScreen } from '../screens/account/ChangePasswordScreen';
@@ -31,6 +31,11 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 const SlipScreen = lazyScreen(async () => (await import('../screens/slip/SlipScreen')).SlipScreen);
 
+const ticketScreens = () => import('../screens/tickets/deferred');
+const TicketScreen = lazyScreen(async () => (await ticketScreens()).TicketScreen);
+const EditTicketScreen = lazyScreen(async () => (await ticketScreens()).EditTicketScreen);
+const RegisterDeviceScreen = lazyScreen(async () => (await ticketScreens()).RegisterDeviceScreen);
+
 // Every screen draws its own header.
 const screenOptions = { headerShown: false };
 
@@ -48,9 +53,18 @@ function SignedOutStack(): ReactElement {
 
 function SignedInStack(): ReactElement {
   const { role } = useIdentity().staff;
+  // Fetched ahead, so that a saved ticket opens offline. A failure shows when one is opened.
+  useEffect(() => void ticketScreens().catch(() => {}), []);
   return (
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Tabs" component={RoleTabs} />
+      <Stack.Screen name="Ticket" component={TicketScreen} />
+      {role !== 'technician' && (
+        <Stack.Group>
+          <Stack.Screen name="RegisterDevice" component={RegisterDeviceScreen} />
+          <Stack.Screen name="EditTicket" component={EditTicketScreen} />
+        </Stack.Group>
+      )}
       <Stack.Screen name="Slip" component={SlipScreen} />
       <Stack.Screen name="Track" component={TrackingScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />

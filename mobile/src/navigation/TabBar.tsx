@@ -12,7 +12,7 @@ const CENTRE_RISE = 14;
 
 interface Props extends BottomTabBarProps {
   /** The role's commonest action, raised in the middle of the bar. */
-  centreAction?: { label: string; onPress: () => void };
+  centreAction?: { label: string; onPress: () => void; disabled?: boolean };
 }
 
 export function TabBar(props: Props): ReactElement | null {
@@ -60,6 +60,7 @@ export function TabBar(props: Props): ReactElement | null {
         <Touchable
           aria-label={centreAction.label}
           onPress={centreAction.onPress}
+          disabled={centreAction.disabled}
           style={styles.centre}
         >
           <GradientFill radius={radius.row} />

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabRoutes = {
+  Services: undefined;
   Map: undefined;
   Jobs: undefined;
   MyDay: undefined;
@@ -22,6 +23,10 @@ export type StackRoutes = {
   Subscription: undefined;
   ChangePassword: undefined;
   DeleteAccount: undefined;
+  RegisterDevice: undefined;
+  /** `registered` offers to print the slip. */
+  Ticket: { id: string; registered?: boolean };
+  EditTicket: { id: string };
   Slip: { ticketId: string };
   Track: { trackingNo?: string } | undefined;
   Trail: { staffId: string; displayName?: string };

@@ -1,0 +1,53 @@
+import { ticketFormSchemas } from '@service-tracking/domain/tickets/requests';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../components/common';
+import { CustomerField } from '../../components/customers/CustomerField';
+import { DeviceFields } from '../../components/tickets/form/DeviceFields';
+import { FieldGroup } from '../../components/tickets/form/FieldGroup';
+import { FormScreen } from '../../components/tickets/form/FormScreen';
+import { useMoney } from '../../hooks/useMoney';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useRegisterDevice } from '../../hooks/useTicketChanges';
+import type { ScreenProps } from '../../navigation/routes';
+
+const BLANK = {
+  customer: { phone: '', name: '', email: '' },
+  category: '',
+  brand: '',
+  model: '',
+  fault: '',
+  serial: '',
+  accessories: [],
+  condition: '',
+  estimate: '',
+  unlockType: 'none' as const,
+  unlockValue: '',
+};
+
+export function RegisterDeviceScreen({ navigation }: ScreenProps<'RegisterDevice'>): ReactElement {
+  const { t } = useTranslation('tickets');
+  const { locale } = useMoney();
+  const register = useRegisterDevice();
+  const [schema] = useState(() => ticketFormSchemas(locale).create);
+  // One id for as long as the form is open, so that saving twice makes one ticket.
+  const [id] = useState(() => randomUUID());
+  const form = useSchemaForm(schema, { ...BLANK, id }, async (request) => {
+    const { customerInDoubt } = await register(request);
+    if (customerInDoubt) showToast(t('register.checkCustomer'), 'error');
+    navigation.replace('Ticket', { id, registered: true });
+  });
+
+  return (
+    <FormProvider {...form}>
+      <FormScreen title={t('register.title')} form={form}>
+        <FieldGroup title={t('sections.customer')}>
+          <CustomerField form={form} autoFocus />
+        </FieldGroup>
+        <DeviceFields thenFocus={form.thenFocus} />
+      </FormScreen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,72 @@
+import { mdiDevices, mdiMagnify, mdiPlus } from '@mdi/js';
+import { TICKET_STATUSES, type TicketStatus } from '@service-tracking/domain/tickets/status';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Chip, ChipRow, EmptyState, QueryView, Screen, SearchField } from '../../components/common';
+import { TicketList } from '../../components/tickets/TicketList';
+import { TICKET_STATUS_LOOKS } from '../../components/tickets/ticketStatusLook';
+import { useIdentity } from '../../hooks/useIdentity';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useRegisterAction } from '../../hooks/useRegisterAction';
+import { spacing, useIsWide } from '../../theme';
+import { useServiceList } from './useServiceList';
+
+export function ServicesScreen(): ReactElement {
+  const { t } = useTranslation('tickets');
+  const { shop } = useIdentity();
+  const online = useIsOnline();
+  const wide = useIsWide();
+  const register = useRegisterAction();
+  const [search, setSearch] = useState('');
+  const [status, setStatus] = useState<TicketStatus>();
+  const { query, tickets, filtered } = useServiceList(search, status);
+
+  function showAll(): void {
+    setSearch('');
+    setStatus(undefined);
+  }
+
+  const empty = filtered ? (
+    <EmptyState
+      icon={mdiMagnify}
+      title={t('list.noMatch')}
+      message={t(online ? 'list.noMatchHint' : 'list.noMatchOffline')}
+      action={{ label: t('list.showAll'), onPress: showAll }}
+    />
+  ) : (
+    <EmptyState
+      icon={mdiDevices}
+      title={t('list.empty')}
+      message={t(online ? 'list.emptyHint' : 'register.offline')}
+      action={{ ...register, icon: mdiPlus }}
+    />
+  );
+
+  return (
+    <Screen title={t('list.title')} subtitle={shop.name} scroll={false}>
+      <View style={styles.search}>
+        <SearchField label={t('list.search')} value={search} onChangeText={setSearch} />
+      </View>
+      <ChipRow label={t('list.filter')} inset={spacing.lg} wrap={wide}>
+        <Chip label={t('list.all')} selected={!status} onPress={() => setStatus(undefined)} />
+        {TICKET_STATUSES.map((each) => (
+          <Chip
+            key={each}
+            label={t(`status.${each}`)}
+            accent={TICKET_STATUS_LOOKS[each].accent}
+            selected={each === status}
+            onPress={() => setStatus(each === status ? undefined : each)}
+          />
+        ))}
+      </ChipRow>
+      <QueryView query={{ ...query, data: tickets }}>
+        {(rows) => <TicketList tickets={rows} query={query} empty={empty} />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

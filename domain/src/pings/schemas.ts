@@ -33,7 +33,8 @@ export const pingUploadSchema = z.object({
   sentAt: instant,
   // Each ping is checked later, by itself, so that a bad one cannot hold up the rest.
   pings: z.array(z.unknown()).max(MAX_PINGS_PER_REQUEST),
-  health: healthSchema.optional(),
+  // Nor may a report that makes no sense, such as a battery level of -1. It is left out.
+  health: healthSchema.optional().catch(undefined),
 });
 export type PingUpload = z.infer<typeof pingUploadSchema>;
 

@@ -1,4 +1,5 @@
 import { MINUTE } from '../common/time';
+import { distanceM } from '../geo/distance';
 import type { Fix } from '../pings/fix';
 import { couldBeSamePlace, inTimeOrder, isCoarse, isReachable } from '../pings/grading';
 
@@ -10,6 +11,12 @@ export const PRECISE_HOLD_MS = 8 * MINUTE;
 
 /** How long it outranks a single coarse fix: it gives way well before it turns grey. */
 export const LONE_COARSE_HOLD_MS = 15 * MINUTE;
+
+/**
+ * A shorter jump is followed however sudden it looks. A browser, or a phone out of a tunnel, stamps
+ * an old position as new and then catches up at once.
+ */
+export const CATCH_UP_M = 1500;
 
 /** What is remembered of a shift between uploads. Plain JSON of a fixed size. */
 export interface MarkerState {
@@ -65,9 +72,13 @@ function weigh(state: MarkerState, fix: Fix): MarkerState {
     const holdMs = doubted ? PRECISE_HOLD_MS : LONE_COARSE_HOLD_MS;
     if (fix.at - marker.at < holdMs) return { ...state, doubted: fix };
   }
-  if (isReachable(marker, fix)) return moveTo(state, fix);
-  if (doubted && isReachable(doubted, fix)) return moveTo(standAlone(doubted), fix);
+  if (canFollow(marker, fix)) return moveTo(state, fix);
+  if (doubted && canFollow(doubted, fix)) return moveTo(standAlone(doubted), fix);
   return { ...state, doubted: fix };
+}
+
+function canFollow(earlier: Fix, fix: Fix): boolean {
+  return distanceM(earlier, fix) <= CATCH_UP_M || isReachable(earlier, fix);
 }
 
 function standAlone(fix: Fix): MarkerState {
@@ -82,6 +93,8 @@ function moveTo(state: MarkerState, fix: Fix): MarkerState {
   return { fix, stillSince, arrival, witness: state.fix, doubted: null };
 }
 
+/** Among coarse fixes, it takes a circle twice as wide to count as worse. */
 function isVaguer(fix: Fix, other: Fix): boolean {
-  return isCoarse(fix) && !isCoarse(other);
+  if (!isCoarse(other)) return isCoarse(fix);
+  return (fix.accuracyM ?? 0) > 2 * (other.accuracyM ?? 0);
 }

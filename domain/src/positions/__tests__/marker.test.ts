@@ -51,6 +51,25 @@ describe('the marker', () => {
     expect(oneByOne(coarse, precise)?.fix).toEqual(precise);
   });
 
+  it('a 150 m fix, then a 2,500 m fix whose circle covers it', () => {
+    const [better, worse] = [fixAt(0, 0, 150), fixAt(2, 1800, 2500)];
+    expect(oneByOne(better, worse)?.fix).toEqual(better);
+    expect(oneByOne(worse, better)?.fix).toEqual(better);
+  });
+
+  it.each([
+    ['a browser that moves in steps', 1, 500],
+    ['a train at 300 km/h', 15, 1250],
+  ])('keeps up with %s', (_, seconds, metres) => {
+    const fixes = [0, 1, 2, 3].map((step) => fixAt((step * seconds) / 60, step * metres));
+    expect(oneByOne(...fixes.slice(0, 2))?.fix).toEqual(fixes[1]);
+    expect(oneByOne(...fixes)?.fix).toEqual(fixes[3]);
+  });
+
+  it('stays when a fix lies 5 km off, seconds after a good one', () => {
+    expect(oneByOne(fixAt(0), fixAt(0.1), fixAt(0.2, 5000))?.fix).toEqual(fixAt(0.1));
+  });
+
   it('follows a coarse fix whose circle shows that the phone has left', () => {
     expect(oneByOne(fixAt(0), fixAt(4, 4000, 900))?.fix).toEqual(fixAt(4, 4000, 900));
   });

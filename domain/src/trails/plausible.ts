@@ -1,6 +1,6 @@
 import { distanceM } from '../geo/distance';
 import type { Fix } from '../pings/fix';
-import { inTimeOrder, isReachable } from '../pings/grading';
+import { isReachable } from '../pings/grading';
 import { LONGEST_WILD_RUN, USABLE_ACCURACY_M } from './thresholds';
 
 /** One reading of the day up to `fix`: which fixes before it were true. */
@@ -16,7 +16,7 @@ interface Path {
 const JUMP_COST = LONGEST_WILD_RUN / 2;
 
 /**
- * The most fixes that one phone can have visited, oldest first. No fix is trusted for coming
+ * Of fixes in order of time, the most that one phone can have visited. No fix is trusted for coming
  * first, so a wrong one cannot lock out the true ones after it.
  */
 export function plausibleFixes(fixes: readonly Fix[]): Fix[] {
@@ -24,7 +24,7 @@ export function plausibleFixes(fixes: readonly Fix[]): Fix[] {
   const recent: Path[] = [];
   let best: Path | null = null;
 
-  for (const fix of inTimeOrder(usable)) {
+  for (const fix of usable) {
     const path = bestPathTo(fix, recent, best);
     best = better(path, best);
     recent.unshift(path);

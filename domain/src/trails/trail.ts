@@ -6,13 +6,16 @@ import { withCorners } from './corners';
 import { plausibleFixes } from './plausible';
 import type { Segment, Stop, Trail } from './schemas';
 import { isStop } from './stays';
+import { thinned } from './thinning';
 import { GAP_MS } from './thresholds';
 import { findVisits, type Visit } from './visits';
 
 /** Turns the pings of one shift, in any order, into drives, gaps and stops. */
 export function traceTrail(fixes: readonly Fix[]): Omit<Trail, 'shift'> {
-  const visits = findVisits(plausibleFixes(fixes));
-  const segments = journeysBetweenStops(visits).flatMap(splitAtGaps);
+  const visits = findVisits(plausibleFixes(thinned(fixes)));
+  // In its first minutes a parked phone has made no stop yet, and no drive either.
+  const hasLeft = visits.length > 1;
+  const segments = hasLeft ? journeysBetweenStops(visits).flatMap(splitAtGaps) : [];
   return {
     distanceM: segments.reduce((total, segment) => total + segment.distanceM, 0),
     segments,

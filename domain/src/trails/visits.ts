@@ -14,7 +14,8 @@ export interface Visit extends Stay {
 
 /** The places of a day in order, without those that only the phone's errors put there. */
 export function findVisits(fixes: readonly Fix[]): Visit[] {
-  return withoutWandering(withFullTimes(withoutHops(groupByPlace(fixes))));
+  const places = withFullTimes(withoutHops(groupByPlace(fixes)));
+  return withoutStrayEnds(withoutWandering(places));
 }
 
 function groupByPlace(fixes: readonly Fix[]): Visit[] {
@@ -33,9 +34,12 @@ function groupByPlace(fixes: readonly Fix[]): Visit[] {
   return visits;
 }
 
+function accuracyOf({ weight }: Visit): number {
+  return 1 / Math.sqrt(weight);
+}
+
 function belongsTo(visit: Visit, fix: Fix): boolean {
-  const centreAccuracyM = 1 / Math.sqrt(visit.weight);
-  return distanceM(visit, fix) <= Math.max(DRIFT_M, fix.accuracyM ?? 0, centreAccuracyM);
+  return distanceM(visit, fix) <= Math.max(DRIFT_M, fix.accuracyM ?? 0, accuracyOf(visit));
 }
 
 function absorb(visit: Visit, later: Visit): void {
@@ -44,6 +48,8 @@ function absorb(visit: Visit, later: Visit): void {
   visit.to = later.to;
   for (const fix of later.fixes) visit.fixes.push(fix);
 }
+
+const isOnlyCoarse = (visit: Visit): boolean => visit.fixes.every(isCoarse);
 
 function withoutHops(visits: readonly Visit[]): Visit[] {
   const kept: Visit[] = [];
@@ -60,7 +66,9 @@ function isHop(before: Visit | undefined, visit: Visit | undefined, after: Visit
   const directM = distanceM(before, after);
   const legsM = [distanceM(before, visit), distanceM(visit, after)];
   const isBrief = !isStop(visit);
-  const isVague = visit.fixes.every(isCoarse);
+  const isVague = isOnlyCoarse(visit);
+  // Between two towers, it is the precise fix that is true.
+  if (!isVague && isOnlyCoarse(before) && isOnlyCoarse(after)) return false;
 
   // A real trip out and back would have left pings along the way.
   if (directM <= SITE_M && Math.min(...legsM) > SITE_M) return isBrief || isVague;
@@ -68,12 +76,19 @@ function isHop(before: Visit | undefined, visit: Visit | undefined, after: Visit
   return isBrief && isVague && Math.max(...legsM) > directM;
 }
 
+/** The stop that a phone may come back to, and its place among the visits. */
+interface Base {
+  stop: Visit;
+  index: number;
+}
+
 /** Coming back to a stop without having left its site, or stopped elsewhere, continues the stop. */
 function withoutWandering(visits: readonly Visit[]): Visit[] {
   const kept: Visit[] = [];
-  let base: { stop: Visit; index: number } | null = null;
+  let base: Base | null = null;
 
   for (const visit of visits) {
+    base ??= unnoticedStop(kept, visit);
     if (base && distanceM(base.stop, visit) <= DRIFT_M) {
       absorb(base.stop, visit);
       kept.length = base.index + 1;
@@ -84,4 +99,34 @@ function withoutWandering(visits: readonly Visit[]): Visit[] {
     kept.push(visit);
   }
   return kept;
+}
+
+/** A position that keeps flitting about one site rests nowhere for long, but the phone is parked. */
+function unnoticedStop(earlier: readonly Visit[], visit: Visit): Base | null {
+  if (isStop(visit)) return null;
+  const arrival = earlier.findLastIndex((other) => distanceM(other, visit) > SITE_M) + 1;
+  const [stop, again] = earlier
+    .slice(arrival)
+    .filter((other) => distanceM(other, visit) <= DRIFT_M);
+  // Coming back just once is a turn round the block.
+  if (!stop || !again || !isStop({ ...stop, to: visit.to })) return null;
+  return { stop, index: earlier.lastIndexOf(stop) };
+}
+
+/** No fix comes before a day's first or after its last, to show that it was only a stray. */
+function withoutStrayEnds(visits: readonly Visit[]): Visit[] {
+  const kept = [...visits];
+  const [last, lastStop] = [kept.at(-1), kept.at(-2)];
+  if (last && lastStop && isStray(last, lastStop)) kept.splice(-2, 2, { ...lastStop, to: last.to });
+  const [first, firstStop] = kept;
+  if (first && firstStop && isStray(first, firstStop)) {
+    kept.splice(0, 2, { ...firstStop, from: first.from });
+  }
+  return kept;
+}
+
+/** One fix in three lies outside its circle, but hardly any twice as far off. */
+function isStray(visit: Visit, stop: Visit): boolean {
+  const reachM = Math.max(DRIFT_M, 2 * accuracyOf(visit));
+  return !isStop(visit) && isStop(stop) && distanceM(visit, stop) <= reachM;
 }

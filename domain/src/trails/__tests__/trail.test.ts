@@ -63,6 +63,10 @@ describe('a trail', () => {
 
 describe('a parked phone earns no distance', () => {
   const around = (...odd: Fix[]) => [...parked(0, 20, 0), ...odd, ...parked(40, 60, 0)];
+  const flitting = (every: number, northM: number, accuracyM: number) =>
+    parked(0, 60, 0).map((fix, index) =>
+      index % every === 1 ? fixAt(index * 2, northM, accuracyM) : fix,
+    );
 
   it.each([
     ['drift', around(fixAt(22, 60), fixAt(24, -70), fixAt(26, 180, 40), fixAt(28, 20))],
@@ -72,6 +76,12 @@ describe('a parked phone earns no distance', () => {
     ['a first fix 400 km away', [fixAt(-0.1, FAR), ...around()]],
     ['a last fix 400 km away', [...around(), fixAt(62, FAR)]],
     ['a coarse first fix', [fixAt(-0.1, 300, 400), ...around()]],
+    ['a coarse last fix just outside its circle', [...parked(0, 58, 0), fixAt(60, 450, 300)]],
+    ['a coarse first fix just outside its circle', [fixAt(0, 450, 300), ...parked(2, 60, 0)]],
+    ['every other fix at a tower', flitting(2, 800, 300)],
+    ['every third fix at a tower', flitting(3, 800, 300)],
+    ['every other fix at a misplaced Wi-Fi', flitting(2, 3000, 20)],
+    ['every other fix across the yard', flitting(2, 200, 30)],
   ])('through %s', (_, fixes) => {
     expect(story(fixes)).toEqual(['stop 0-60']);
     expect(traceTrail(fixes).distanceM).toBe(0);
@@ -80,6 +90,41 @@ describe('a parked phone earns no distance', () => {
   it('but a real trip out and back counts', () => {
     const trip = [...driving(20, 0, 2000), fixAt(23.3, 2000), ...driving(23.3, 2000, 0)];
     expect(traceTrail(around(...trip)).distanceM).toBe(4000);
+  });
+});
+
+it('puts a stop at the precise fixes, when they alternate with a tower that came first', () => {
+  const fixes = parked(0, 60, 0).map((fix, index) =>
+    index % 2 ? fix : fixAt(index * 2, 800, 300),
+  );
+  const { stops } = traceTrail(fixes);
+  expect(stops.map((stop) => Math.round(distanceM(stop, fixAt(0))))).toEqual([0]);
+});
+
+describe('a fix every second, each up to 10 m off', () => {
+  const lengthM = (seconds: number, northM: (second: number) => number) =>
+    traceTrail(
+      Array.from({ length: seconds + 1 }, (_, second) =>
+        fixAt(
+          second / 60,
+          northM(second) + 7 * Math.sin(second * 2),
+          10,
+          7 * Math.sin(second ** 2),
+        ),
+      ),
+    ).distanceM;
+
+  it('earns nothing in the first minutes of parking', () => {
+    expect(lengthM(180, () => 0)).toBe(0);
+  });
+
+  it('earns nothing at a red light', () => {
+    const moved = (second: number) => second - Math.min(120, Math.max(0, second - 150));
+    expect(lengthM(420, (second) => 10 * moved(second)) / 3000).toBeCloseTo(1, 1);
+  });
+
+  it('measures a walk at its length', () => {
+    expect(lengthM(600, (second) => 1.4 * second) / 840).toBeCloseTo(1, 1);
   });
 });
 

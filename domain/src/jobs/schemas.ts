@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { instant, latitude, longitude, pageQuery, requiredText, uuid } from '../common/fields';
+import { customerDetailsSchema } from '../customers/schemas';
 
 export const JOB_STATUSES = ['assigned', 'en_route', 'on_site', 'done', 'cancelled'] as const;
 export const jobStatusSchema = z.enum(JOB_STATUSES);
@@ -16,17 +17,34 @@ const jobFields = z.object({
   ticketId: uuid.nullish(),
 });
 
-export const createJobSchema = jobFields.extend({ id: uuid });
+const requestFields = jobFields.extend({
+  customer: customerDetailsSchema
+    .optional()
+    .describe('In place of `customerId`: found by phone, or else created'),
+});
+
+export const createJobSchema = requestFields.extend({ id: uuid });
 export type CreateJobRequest = z.infer<typeof createJobSchema>;
 
-export const updateJobSchema = jobFields.extend({ status: jobStatusSchema }).partial();
+export const updateJobSchema = requestFields
+  .extend({
+    status: jobStatusSchema,
+    waitedMs: z.number().min(0).describe('How long ago the status was chosen, if it had to wait'),
+  })
+  .partial();
 export type UpdateJobRequest = z.infer<typeof updateJobSchema>;
 
-export const jobSchema = createJobSchema.extend({
+export const jobSchema = jobFields.extend({
+  id: uuid,
   customerId: uuid.nullable(),
+  customerName: z.string().nullable(),
+  customerPhone: z.string().nullable(),
   ticketId: uuid.nullable(),
+  trackingNo: z.string().nullable(),
   status: jobStatusSchema,
   assigneeName: z.string(),
+  /** The job is open, and its assignee was removed or is no longer a technician. */
+  needsReassigning: z.boolean(),
   /** When the job entered each status that it has had since it was last assigned. */
   movedAt: z.partialRecord(jobStatusSchema, instant),
 });

@@ -10,3 +10,8 @@ export function isJobOpen(status: JobStatus): boolean {
 export function canMoveJob(from: JobStatus, to: JobStatus): boolean {
   return isJobOpen(from) && JOB_STATUSES.indexOf(to) > JOB_STATUSES.indexOf(from);
 }
+
+/** The steps still ahead of a job, nearest first. Cancelling is not a step. */
+export function stepsAhead(from: JobStatus): JobStatus[] {
+  return JOB_STATUSES.filter((to) => to !== 'cancelled' && canMoveJob(from, to));
+}

@@ -1,8 +1,4 @@
-import type {
-  CorrectCustomerRequest,
-  Customer,
-  CustomerDetails,
-} from '@service-tracking/domain/customers/schemas';
+import type { CorrectCustomerRequest, Customer } from '@service-tracking/domain/customers/schemas';
 import { apiClient } from './client';
 
 export async function lookUpCustomer(phone: string): Promise<Customer | null> {
@@ -10,10 +6,6 @@ export async function lookUpCustomer(phone: string): Promise<Customer | null> {
     params: { phone },
   });
   return reply.data.customer;
-}
-
-export async function findOrCreateCustomer(details: CustomerDetails): Promise<Customer> {
-  return (await apiClient.post<Customer>('/customers', details)).data;
 }
 
 export async function correctCustomer(

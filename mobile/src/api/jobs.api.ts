@@ -1,6 +1,13 @@
 import { MAX_PAGE_SIZE, type Page } from '@service-tracking/domain/common/fields';
-import type { Job, JobQuery, UpdateJobRequest } from '@service-tracking/domain/jobs/schemas';
+import type {
+  CreateJobRequest,
+  Job,
+  JobQuery,
+  UpdateJobRequest,
+} from '@service-tracking/domain/jobs/schemas';
 import { apiClient } from './client';
+
+export const JOBS_STREAM = '/jobs/stream';
 
 export async function getJobPage(params: {
   view: JobQuery['view'];
@@ -20,6 +27,14 @@ export async function getJobs(view: JobQuery['view']): Promise<Job[]> {
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
   return jobs;
+}
+
+export async function getJob(id: string): Promise<Job> {
+  return (await apiClient.get<Job>(`/jobs/${encodeURIComponent(id)}`)).data;
+}
+
+export async function createJob(job: CreateJobRequest): Promise<Job> {
+  return (await apiClient.post<Job>('/jobs', job)).data;
 }
 
 export async function updateJob(id: string, change: UpdateJobRequest): Promise<Job> {

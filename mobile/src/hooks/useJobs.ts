@@ -1,24 +1,38 @@
+import type { Page } from '@service-tracking/domain/common/fields';
 import { MINUTE } from '@service-tracking/domain/common/time';
-import type { Job, UpdateJobRequest } from '@service-tracking/domain/jobs/schemas';
+import type {
+  CreateJobRequest,
+  Job,
+  UpdateJobRequest,
+} from '@service-tracking/domain/jobs/schemas';
 import {
+  useInfiniteQuery,
   useMutation,
   useQuery,
   useQueryClient,
+  type InfiniteData,
   type QueryClient,
+  type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { ApiError } from '../api/apiError';
-import { getJobs, updateJob } from '../api/jobs.api';
+import { createJob, getJob, getJobPage, getJobs, updateJob } from '../api/jobs.api';
+import { ticketKeys } from './useTickets';
 
 export const jobKeys = {
   all: ['jobs'],
   lists: ['jobs', 'list'],
+  finished: ['jobs', 'finished'],
+  latest: ['jobs', 'latest'],
   one: (id: string) => ['jobs', 'one', id],
 } as const;
 
 /** Streams announce changes. This only catches midnight, when "today" moves on with no event. */
 const REFRESH_MS = 5 * MINUTE;
+
+type JobPages = InfiniteData<Page<Job>>;
+const rowsOf = ({ pages }: JobPages): Job[] => pages.flatMap(({ items }) => items);
 
 /** The whole of a short view: today's and overdue jobs, or every unfinished one. */
 export function useJobs(view: 'map' | 'open'): UseQueryResult<Job[], ApiError> {
@@ -29,13 +43,73 @@ export function useJobs(view: 'map' | 'open'): UseQueryResult<Job[], ApiError> {
   });
 }
 
+/** Done and cancelled jobs, latest first, a page at a time. */
+export function useFinishedJobs(enabled: boolean): UseInfiniteQueryResult<Job[]> {
+  return useInfiniteQuery({
+    queryKey: jobKeys.finished,
+    queryFn: ({ pageParam }) => getJobPage({ view: 'closed', cursor: pageParam ?? undefined }),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: rowsOf,
+    enabled,
+  });
+}
+
+export function useLatestJob(): Job | undefined {
+  const queryFn = () => getJobPage({ view: 'all', limit: 1 });
+  return useQuery({ queryKey: jobKeys.latest, queryFn }).data?.items[0];
+}
+
+function listedJob(queryClient: QueryClient, id: string): Job | undefined {
+  const lists = queryClient.getQueriesData<Job[]>({ queryKey: jobKeys.lists });
+  const finished = queryClient.getQueryData<JobPages>(jobKeys.finished);
+  return lists
+    .flatMap(([, jobs = []]) => jobs)
+    .concat(finished ? rowsOf(finished) : [])
+    .find((job) => job.id === id);
+}
+
+/** Any job that a list has shown can be opened offline. */
+export function useJob(id: string): UseQueryResult<Job, ApiError> {
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: jobKeys.one(id),
+    queryFn: () => getJob(id),
+    initialData: () => listedJob(queryClient, id),
+    // Dropped on leaving, or an old copy would hide a newer one in a list.
+    gcTime: 0,
+    meta: { persist: false },
+  });
+}
+
+export function refreshJobs(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({ queryKey: jobKeys.all });
+}
+
 /** Shows the server's answer at once wherever the job is listed, then asks for the lists again. */
 export function showSavedJob(queryClient: QueryClient, saved: Job): void {
-  queryClient.setQueryData(jobKeys.one(saved.id), saved);
+  queryClient.setQueriesData({ queryKey: jobKeys.one(saved.id) }, saved);
   queryClient.setQueriesData<Job[]>({ queryKey: jobKeys.lists }, (jobs) =>
     jobs?.map((job) => (job.id === saved.id ? saved : job)),
   );
-  void queryClient.invalidateQueries({ queryKey: jobKeys.all });
+  refreshJobs(queryClient);
+  // A ticket lists its jobs.
+  void queryClient.invalidateQueries({ queryKey: ticketKeys.all });
+}
+
+function useJobSave<Request>(
+  mutationFn: (request: Request) => Promise<Job>,
+): UseMutationResult<Job, ApiError, Request> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess: (saved) => showSavedJob(queryClient, saved),
+    onError: () => refreshJobs(queryClient),
+  });
+}
+
+export function useCreateJob(): UseMutationResult<Job, ApiError, CreateJobRequest> {
+  return useJobSave(createJob);
 }
 
 export function useUpdateJob(): UseMutationResult<
@@ -43,10 +117,5 @@ export function useUpdateJob(): UseMutationResult<
   ApiError,
   UpdateJobRequest & { id: string }
 > {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: ({ id, ...change }) => updateJob(id, change),
-    onSuccess: (saved) => showSavedJob(queryClient, saved),
-    onError: () => void queryClient.invalidateQueries({ queryKey: jobKeys.all }),
-  });
+  return useJobSave(({ id, ...change }) => updateJob(id, change));
 }

@@ -1,4 +1,5 @@
 import type { Job, JobStatus } from '@service-tracking/domain/jobs/schemas';
+import { canMoveJob } from '@service-tracking/domain/jobs/status';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useShallow } from 'zustand/react/shallow';
 import type { QueuedWork } from '../api/outbox/changes';
@@ -29,19 +30,30 @@ export function useMoveJob(): UseMutationResult<void, Error, { job: Job; status:
   });
 }
 
-/** By job id, the status that each job will have once its waiting moves are sent. */
-export function usePendingStatuses(): Partial<Record<string, JobStatus>> {
-  return useOutboxStore(
-    useShallow(({ items }) =>
-      Object.fromEntries(
-        items
-          .filter(isWaiting)
-          .flatMap(({ change }) =>
-            change.kind === 'jobMove' ? [[change.jobId, change.status]] : [],
-          ),
-      ),
-    ),
-  );
+export type ShownJob = Job & { pending?: boolean };
+
+function withWaitingMoves(job: Job, items: OutboxItem[]): ShownJob {
+  return items
+    .filter(isWaiting)
+    .reduce<ShownJob>(
+      (shown, { change }) =>
+        change.kind === 'jobMove' &&
+        change.jobId === job.id &&
+        canMoveJob(shown.status, change.status)
+          ? { ...shown, status: change.status, pending: true }
+          : shown,
+      job,
+    );
+}
+
+/** The job as it will be once its waiting moves have been sent. */
+export function useShownJob(job: Job): ShownJob {
+  return useOutboxStore(useShallow(({ items }) => withWaitingMoves(job, items)));
+}
+
+export function useShownJobs(jobs: readonly Job[]): ShownJob[] {
+  const items = useOutboxStore((outbox) => outbox.items);
+  return jobs.map((job) => withWaitingMoves(job, items));
 }
 
 /** The returned function resolves once the entry is saved on the phone. */

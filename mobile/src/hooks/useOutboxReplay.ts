@@ -8,6 +8,7 @@ import { useIdentity } from './useIdentity';
 import { useIsForeground } from './useIsForeground';
 import { useIsOnline } from './useIsOnline';
 import { showSavedJob } from './useJobs';
+import { ticketKeys } from './useTickets';
 
 const RETRY_MS = 15 * SECOND;
 
@@ -15,13 +16,13 @@ const RETRY_MS = 15 * SECOND;
 function showReceipt(queryClient: QueryClient, receipt: Receipt): void {
   if (receipt.kind === 'jobMove') return showSavedJob(queryClient, receipt.job);
   const { entry } = receipt;
-  const tickets = { queryKey: ['tickets'] };
-  queryClient.setQueriesData<Ticket>(tickets, (ticket) =>
-    ticket?.id === entry.ticketId && !ticket.workEntries.some(({ id }) => id === entry.id)
+  const queryKey = ticketKeys.one(entry.ticketId);
+  queryClient.setQueryData<Ticket>(queryKey, (ticket) =>
+    ticket && !ticket.workEntries.some(({ id }) => id === entry.id)
       ? { ...ticket, workEntries: [...ticket.workEntries, entry] }
       : undefined,
   );
-  void queryClient.invalidateQueries(tickets);
+  void queryClient.invalidateQueries({ queryKey });
 }
 
 /** Sends the outbox at the start, on a new change, on reconnecting and on coming to the front. */

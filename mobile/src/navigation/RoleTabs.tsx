@@ -54,13 +54,11 @@ export function RoleTabs(): ReactElement {
           options={tab(t('tabs.map'), mdiMapOutline)}
         />
       )}
-      {role === 'technician' && (
-        <Tabs.Screen
-          name="Jobs"
-          component={JobsScreen}
-          options={tab(t('tabs.jobs'), mdiBriefcaseOutline)}
-        />
-      )}
+      <Tabs.Screen
+        name="Jobs"
+        component={JobsScreen}
+        options={tab(t('tabs.jobs'), mdiBriefcaseOutline)}
+      />
       {role === 'technician' && (
         <Tabs.Screen
           name="MyDay"

@@ -10,6 +10,7 @@ import { CreateShopScreen } from '../screens/auth/CreateShopScreen';
 import { JoinScreen } from '../screens/auth/JoinScreen';
 import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
+import { JobScreen } from '../screens/jobs/JobScreen';
 import { ShopDetailsScreen } from '../screens/settings/ShopDetailsScreen';
 import { SlipTermsScreen } from '../screens/settings/SlipTermsScreen';
 import { SubscriptionScreen } from '../screens/settings/SubscriptionScreen';
@@ -29,6 +30,9 @@ import { SignedInFrame } from './SignedInFrame';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+const JobFormScreen = lazyScreen(
+  async () => (await import('../screens/jobs/JobFormScreen')).JobFormScreen,
+);
 const SlipScreen = lazyScreen(async () => (await import('../screens/slip/SlipScreen')).SlipScreen);
 
 const ticketScreens = () => import('../screens/tickets/deferred');
@@ -65,6 +69,8 @@ function SignedInStack(): ReactElement {
           <Stack.Screen name="EditTicket" component={EditTicketScreen} />
         </Stack.Group>
       )}
+      <Stack.Screen name="Job" component={JobScreen} />
+      {role !== 'technician' && <Stack.Screen name="JobForm" component={JobFormScreen} />}
       <Stack.Screen name="Slip" component={SlipScreen} />
       <Stack.Screen name="Track" component={TrackingScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />

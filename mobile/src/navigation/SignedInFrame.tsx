@@ -9,6 +9,7 @@ import { NotSynced } from '../components/outbox/NotSynced';
 import { SharingBanner } from '../components/shift/SharingBanner';
 import { useIdentityRefresh } from '../hooks/useIdentityRefresh';
 import { useIsOnline } from '../hooks/useIsOnline';
+import { useJobStream } from '../hooks/useJobStream';
 import { useOutboxReplay } from '../hooks/useOutboxReplay';
 
 /** What stands above every signed-in screen. */
@@ -16,6 +17,7 @@ export function SignedInFrame({ children }: { children: ReactNode }): ReactEleme
   const { t } = useTranslation();
   const online = useIsOnline();
   useIdentityRefresh();
+  useJobStream();
   useOutboxReplay();
 
   // Whichever comes first keeps clear of the status bar: the banners, or else the screen.

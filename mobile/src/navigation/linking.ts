@@ -35,6 +35,8 @@ export const linking: LinkingOptions<StackRoutes> = {
       EditTicket: 'tickets/:id/edit',
       Slip: 'slip/:ticketId',
       Track: 'track/:trackingNo?',
+      Job: 'jobs/:id',
+      JobForm: 'job-form',
       Trail: 'trail/:staffId',
     },
   },

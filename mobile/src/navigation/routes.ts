@@ -29,6 +29,8 @@ export type StackRoutes = {
   EditTicket: { id: string };
   Slip: { ticketId: string };
   Track: { trackingNo?: string } | undefined;
+  Job: { id: string };
+  JobForm: { id?: string; ticketId?: string } | undefined;
   Trail: { staffId: string; displayName?: string };
 };
 

@@ -1,17 +1,103 @@
-import type { ReactElement } from 'react';
+import { mdiBriefcaseOutline, mdiPlus } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/common';
+import { FlatList, StyleSheet, View } from 'react-native';
+import {
+  Button,
+  Chip,
+  ChipRow,
+  EmptyState,
+  QueryView,
+  Screen,
+  Spinner,
+} from '../../components/common';
+import { JobListRow } from '../../components/jobs/JobListRow';
 import { ShiftPanel } from '../../components/shift/ShiftPanel';
 import { ArrivalOffer } from '../../components/trail/ArrivalOffer';
 import { useIdentity } from '../../hooks/useIdentity';
+import { useFinishedJobs, useJobs } from '../../hooks/useJobs';
+import { usePlanGuard } from '../../hooks/usePlanGuard';
+import { spacing } from '../../theme';
 
 export function JobsScreen(): ReactElement {
-  const { t } = useTranslation();
-  const { shop } = useIdentity();
+  const { t } = useTranslation(['jobs', 'common']);
+  const navigation = useNavigation();
+  const { shop, staff } = useIdentity();
+  const guard = usePlanGuard();
+  const [view, setView] = useState<'open' | 'finished'>('open');
+  const open = useJobs('open');
+  const finished = useFinishedJobs(view === 'finished');
+  const query = view === 'open' ? open : finished;
+  const isTechnician = staff.role === 'technician';
+
+  const newJob = {
+    icon: mdiPlus,
+    label: t('new'),
+    onPress: () => guard(() => navigation.navigate('JobForm')),
+  };
+  const emptyHint = view === 'finished' ? 'finishedHint' : isTechnician ? 'technician' : 'office';
+
+  function loadMore(): void {
+    if (view === 'finished' && finished.hasNextPage && !finished.isFetching) {
+      void finished.fetchNextPage();
+    }
+  }
+
   return (
-    <Screen title={t('tabs.jobs')} subtitle={shop.name}>
-      <ArrivalOffer />
-      <ShiftPanel />
+    <Screen
+      title={t('common:tabs.jobs')}
+      subtitle={shop.name}
+      scroll={false}
+      actions={!isTechnician && <Button compact {...newJob} />}
+    >
+      <FlatList
+        data={query.data}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <JobListRow job={item} />}
+        onEndReached={loadMore}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {isTechnician && <ArrivalOffer />}
+            {isTechnician && <ShiftPanel />}
+            <ChipRow label={t('views.label')}>
+              {(['open', 'finished'] as const).map((each) => (
+                <Chip
+                  key={each}
+                  label={t(`views.${each}`)}
+                  count={each === 'open' ? open.data?.length : undefined}
+                  selected={view === each}
+                  onPress={() => setView(each)}
+                />
+              ))}
+            </ChipRow>
+          </View>
+        }
+        ListEmptyComponent={
+          <QueryView query={query}>
+            {() => (
+              <EmptyState
+                icon={mdiBriefcaseOutline}
+                title={t(`empty.${view}`)}
+                message={t(`empty.${emptyHint}`)}
+              />
+            )}
+          </QueryView>
+        }
+        ListFooterComponent={finished.isFetchingNextPage ? <Spinner /> : null}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  list: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xxl,
+  },
+  header: { gap: spacing.md },
+});

@@ -4,9 +4,11 @@ import { Failure, ID_TAKEN, type Outcome } from '../../common/failure';
 import { inTransaction } from '../../persistence/database';
 import { jobs } from '../../persistence/schema';
 import type { Caller } from '../accounts/caller';
+import { refuseExpiredPlan } from '../billing/plans';
 import { announce } from '../live/changes';
 import type { Services } from '../services';
 import { refuseAssignee, refusePoint } from './checkJob';
+import { resolveLinks, savePlaceOfCustomer } from './jobLinks';
 import { readJob } from './readJobs';
 
 export function createJob(
@@ -19,21 +21,29 @@ export function createJob(
     const known = await readJob(tx, caller, request.id);
     if (!(known instanceof Failure)) return known;
 
-    const refusal = refusePoint(request) ?? (await refuseAssignee(tx, shopId, request.assigneeId));
+    const now = clock.now();
+    const refusal =
+      (await refuseExpiredPlan(tx, shopId, now)) ??
+      refusePoint(request) ??
+      (await refuseAssignee(tx, shopId, request.assigneeId));
     if (refusal) return refusal;
+    const fields = await resolveLinks(tx, shopId, request, now);
+    if (fields instanceof Failure) return fields;
 
     await tx
       .insert(jobs)
       .values({
-        ...request,
+        ...fields,
         shopId,
         scheduledAt: Date.parse(request.scheduledAt),
         status: 'assigned',
-        movedAt: { assigned: toIso(clock.now()) },
+        movedAt: { assigned: toIso(now) },
       })
       .onConflictDoNothing();
     await announce(tx, [{ kind: 'job', shopId, id: request.id }]);
     const job = await readJob(tx, caller, request.id);
-    return job instanceof Failure ? ID_TAKEN : job;
+    if (job instanceof Failure) return ID_TAKEN;
+    await savePlaceOfCustomer(tx, job);
+    return job;
   });
 }

@@ -2,12 +2,12 @@ import { dayAround } from '@service-tracking/domain/common/calendar';
 import type { Page } from '@service-tracking/domain/common/fields';
 import { toIso } from '@service-tracking/domain/common/time';
 import type { Job, JobQuery } from '@service-tracking/domain/jobs/schemas';
-import { OPEN_JOB_STATUSES } from '@service-tracking/domain/jobs/status';
+import { isJobOpen, OPEN_JOB_STATUSES } from '@service-tracking/domain/jobs/status';
 import { and, eq, getTableColumns, gte, inArray, lt, not, or, type SQL } from 'drizzle-orm';
 import { Failure, type Outcome } from '../../common/failure';
 import { onlyRow, type Db } from '../../persistence/database';
 import { pageByTime } from '../../persistence/paging';
-import { jobs, shops, staff } from '../../persistence/schema';
+import { customers, jobs, shops, staff, tickets } from '../../persistence/schema';
 import type { Caller } from '../accounts/caller';
 import type { Services } from '../services';
 
@@ -34,13 +34,26 @@ async function selectJobs(
 ): Promise<Job[]> {
   const { shopId, ...columns } = getTableColumns(jobs);
   const rows = await db
-    .select({ ...columns, assigneeName: staff.displayName })
+    .select({
+      ...columns,
+      assigneeName: staff.displayName,
+      assignee: { active: staff.active, role: staff.role },
+      customerName: customers.name,
+      customerPhone: customers.phone,
+      trackingNo: tickets.trackingNo,
+    })
     .from(jobs)
     .innerJoin(staff, eq(staff.id, jobs.assigneeId))
+    .leftJoin(customers, eq(customers.id, jobs.customerId))
+    .leftJoin(tickets, eq(tickets.id, jobs.ticketId))
     .where(where)
     .orderBy(...orderBy)
     .limit(limit);
-  return rows.map((row) => ({ ...row, scheduledAt: toIso(row.scheduledAt) }));
+  return rows.map(({ assignee, ...row }) => ({
+    ...row,
+    scheduledAt: toIso(row.scheduledAt),
+    needsReassigning: isJobOpen(row.status) && !(assignee.active && assignee.role === 'technician'),
+  }));
 }
 
 export async function readJob(db: Db, caller: Caller, id: string): Outcome<Job> {

@@ -9,6 +9,7 @@ import { WRONG_ROLE, type Caller } from '../accounts/caller';
 import { announce } from '../live/changes';
 import type { Services } from '../services';
 import { refuseAssignee, refusePoint } from './checkJob';
+import { resolveLinks, savePlaceOfCustomer } from './jobLinks';
 import { jobsVisibleTo, NO_SUCH_JOB, readJob } from './readJobs';
 
 const JOB_CLOSED = new Failure('conflict', 'job_closed', 'This job is already done or cancelled');
@@ -17,7 +18,10 @@ const MOVE_BACKWARD = new Failure('conflict', 'job_moved_on', 'This job is alrea
 type JobRow = typeof jobs.$inferSelect;
 
 /** Leaves out what is already so, which makes a repeated request harmless. */
-function changesTo(job: JobRow, { scheduledAt, ...rest }: UpdateJobRequest): Partial<JobRow> {
+function changesTo(
+  job: JobRow,
+  { scheduledAt, ...rest }: Omit<UpdateJobRequest, 'customer' | 'waitedMs'>,
+): Partial<JobRow> {
   const wanted = { ...rest, scheduledAt: scheduledAt ? Date.parse(scheduledAt) : undefined };
   const differing = Object.entries(wanted).filter(
     ([field, value]) => value !== undefined && value !== job[field as keyof JobRow],
@@ -25,19 +29,26 @@ function changesTo(job: JobRow, { scheduledAt, ...rest }: UpdateJobRequest): Par
   return Object.fromEntries(differing);
 }
 
+/** A move that waited offline is dated when it was made, but never before the move ahead of it. */
+function timeOfMove({ movedAt }: JobRow, chosenAt: number): string {
+  return toIso(Math.max(chosenAt, ...Object.values(movedAt).map((time) => Date.parse(time))));
+}
+
 function applyChanges(
   job: JobRow,
   { status, ...edits }: Partial<JobRow>,
-  now: string,
+  now: number,
+  waitedMs: number,
 ): JobRow | Failure {
   if (!isJobOpen(job.status)) return JOB_CLOSED;
 
   const edited: JobRow = edits.assigneeId
-    ? { ...job, ...edits, status: 'assigned', movedAt: { assigned: now } }
+    ? { ...job, ...edits, status: 'assigned', movedAt: { assigned: toIso(now) } }
     : { ...job, ...edits };
   if (!status || status === edited.status) return edited;
   if (!canMoveJob(edited.status, status)) return MOVE_BACKWARD;
-  return { ...edited, status, movedAt: { ...edited.movedAt, [status]: now } };
+  const movedAt = { ...edited.movedAt, [status]: timeOfMove(edited, now - waitedMs) };
+  return { ...edited, status, movedAt };
 }
 
 function isTechnicianAllowed({ status, ...edits }: UpdateJobRequest): boolean {
@@ -48,7 +59,7 @@ export function updateJob(
   { db, clock }: Services,
   caller: Caller,
   id: string,
-  request: UpdateJobRequest,
+  { waitedMs = 0, ...request }: UpdateJobRequest,
 ): Outcome<Job> {
   const { shopId } = caller;
   return inTransaction(db, async (tx) => {
@@ -60,10 +71,13 @@ export function updateJob(
     if (!job) return NO_SUCH_JOB;
     if (caller.role === 'technician' && !isTechnicianAllowed(request)) return WRONG_ROLE;
 
-    const changes = changesTo(job, request);
+    const now = clock.now();
+    const wanted = await resolveLinks(tx, shopId, request, now);
+    if (wanted instanceof Failure) return wanted;
+    const changes = changesTo(job, wanted);
     if (Object.keys(changes).length === 0) return readJob(tx, caller, id);
 
-    const updated = applyChanges(job, changes, toIso(clock.now()));
+    const updated = applyChanges(job, changes, now, waitedMs);
     if (updated instanceof Failure) return updated;
     const refusal =
       refusePoint(updated) ??
@@ -71,6 +85,7 @@ export function updateJob(
     if (refusal) return refusal;
 
     await tx.update(jobs).set(updated).where(eq(jobs.id, id));
+    if (changes.customerId) await savePlaceOfCustomer(tx, updated);
     await announce(tx, [{ kind: 'job', shopId, id }]);
     return readJob(tx, caller, id);
   });

@@ -3,6 +3,8 @@ import { sql } from 'drizzle-orm';
 import { doublePrecision, index, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { staffOfSameShop } from './accounts';
 import { time } from './columns';
+import { customerOfSameShop } from './customers';
+import { ticketOfSameShop } from './tickets';
 
 export const jobs = pgTable(
   'jobs',
@@ -22,6 +24,10 @@ export const jobs = pgTable(
   },
   (table) => [
     staffOfSameShop('jobs_assignee', table.shopId, table.assigneeId),
+    customerOfSameShop('jobs_customer', table.shopId, table.customerId),
+    ticketOfSameShop('jobs_ticket', table.shopId, table.ticketId),
+    index('jobs_by_customer').on(table.customerId),
+    index('jobs_by_ticket').on(table.ticketId),
     index('jobs_by_time').on(table.shopId, table.scheduledAt, table.id),
     index('jobs_by_assignee').on(table.assigneeId, table.scheduledAt, table.id),
     index('open_jobs')

@@ -1,4 +1,5 @@
 import account from './account.json';
+import address from './address.json';
 import auth from './auth.json';
 import billing from './billing.json';
 import common from './common.json';
@@ -7,6 +8,7 @@ import outbox from './outbox.json';
 import settings from './settings.json';
 import shift from './shift.json';
 import staff from './staff.json';
+import jobs from './jobs.json';
 import jobStatus from './jobStatus.json';
 import map from './map.json';
 import messages from './messages.json';
@@ -18,12 +20,14 @@ import trail from './trail.json';
 /** One namespace for each feature. */
 export const en = {
   account,
+  address,
   auth,
   billing,
   common,
   customers,
   outbox,
   staff,
+  jobs,
   jobStatus,
   map,
   messages,

@@ -1,0 +1,7 @@
+import type { Point } from '@service-tracking/domain/geo/distance';
+import type { ReverseAddress } from '@service-tracking/domain/geo/schemas';
+import { apiClient } from './client';
+
+export async function getAddressAt(params: Point, signal: AbortSignal): Promise<ReverseAddress> {
+  return (await apiClient.get<ReverseAddress>('/geo/reverse', { params, signal })).data;
+}

@@ -1,0 +1,31 @@
+import { mdiAccountAlertOutline } from '@mdi/js';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useClock } from '../../hooks/useClock';
+import { spacing } from '../../theme';
+import { Pill } from '../common';
+import { JobStatusPill } from '../jobStatus/JobStatusPill';
+import { PendingPill } from '../outbox/PendingPill';
+import type { ShownJob } from '../../hooks/useOutbox';
+
+/** A job's status, and whatever about it needs attention. */
+export function JobPills({ job }: { job: ShownJob }): ReactElement {
+  const { t } = useTranslation('jobs');
+  const notBegun = job.status === 'assigned' || job.status === 'en_route';
+  const overdue = useClock((now) => notBegun && now > Date.parse(job.scheduledAt));
+  return (
+    <View style={styles.pills}>
+      <JobStatusPill status={job.status} />
+      {job.pending && <PendingPill />}
+      {overdue && <Pill label={t('overdue')} accent="red" />}
+      {job.needsReassigning && (
+        <Pill label={t('needsReassigning')} accent="red" icon={mdiAccountAlertOutline} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: spacing.xs },
+});

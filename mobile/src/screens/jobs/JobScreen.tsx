@@ -1,0 +1,88 @@
+import { mdiBriefcaseOffOutline, mdiPencilOutline } from '@mdi/js';
+import type { Job } from '@service-tracking/domain/jobs/schemas';
+import { isJobOpen } from '@service-tracking/domain/jobs/status';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  Banner,
+  EmptyState,
+  IconButton,
+  Panel,
+  QueryView,
+  Screen,
+  Text,
+} from '../../components/common';
+import { JobFacts } from '../../components/jobs/JobFacts';
+import { JobMoves } from '../../components/jobs/JobMoves';
+import { JobPills } from '../../components/jobs/JobPills';
+import { NavigateButton } from '../../components/jobs/NavigateButton';
+import { useAddressCredit } from '../../hooks/useAddress';
+import { useIdentity } from '../../hooks/useIdentity';
+import { useJob } from '../../hooks/useJobs';
+import { useShownJob } from '../../hooks/useOutbox';
+import type { ScreenProps } from '../../navigation/routes';
+import { errorText } from '../../utils/errorText';
+
+function JobView({ stored, onEdit }: { stored: Job; onEdit: () => void }): ReactElement {
+  const { t } = useTranslation('jobs');
+  const job = useShownJob(stored);
+  const credit = useAddressCredit(job.address, job);
+  return (
+    <>
+      {job.needsReassigning && (
+        <Banner
+          accent="amber"
+          message={t('assigneeGone', { name: job.assigneeName })}
+          action={{ label: t('reassign'), onPress: onEdit }}
+        />
+      )}
+      <Panel testID="job-summary">
+        <View>
+          <Text role="heading" aria-level={2} variant="title">
+            {job.title}
+          </Text>
+          <JobPills job={job} />
+        </View>
+        <View>
+          <Text selectable>{job.address}</Text>
+          {!!credit && (
+            <Text variant="caption" tone="muted">
+              {credit}
+            </Text>
+          )}
+        </View>
+        <NavigateButton job={job} />
+      </Panel>
+      {isJobOpen(job.status) && <JobMoves job={job} />}
+      {job.pending && <Banner message={t('pendingHint')} />}
+      <JobFacts job={job} />
+    </>
+  );
+}
+
+export function JobScreen({ navigation, route }: ScreenProps<'Job'>): ReactElement {
+  const { t } = useTranslation('jobs');
+  const { id } = route.params;
+  const query = useJob(id);
+  const { role } = useIdentity().staff;
+  const mayEdit = role !== 'technician' && query.data && isJobOpen(query.data.status);
+  const edit = (): void => navigation.navigate('JobForm', { id });
+  return (
+    <Screen
+      title={t('job')}
+      onBack={navigation.goBack}
+      actions={mayEdit && <IconButton icon={mdiPencilOutline} label={t('edit')} onPress={edit} />}
+    >
+      {query.error?.status === 404 ? (
+        <EmptyState
+          icon={mdiBriefcaseOffOutline}
+          title={t('gone')}
+          message={errorText(query.error)}
+        />
+      ) : (
+        <QueryView query={query}>{(job) => <JobView stored={job} onEdit={edit} />}</QueryView>
+      )}
+    </Screen>
+  );
+}

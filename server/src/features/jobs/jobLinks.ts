@@ -1,0 +1,40 @@
+import type { Job, UpdateJobRequest } from '@service-tracking/domain/jobs/schemas';
+import { and, eq, isNull } from 'drizzle-orm';
+import { Failure, fieldFailure, type Outcome } from '../../common/failure';
+import type { Db } from '../../persistence/database';
+import { customers, tickets } from '../../persistence/schema';
+import { findOrCreateCustomer } from '../customers/findOrCreateCustomer';
+
+const NO_SUCH_CUSTOMER = fieldFailure('missing', 'not_found', 'customerId', 'No such customer');
+const NO_SUCH_TICKET = fieldFailure('missing', 'not_found', 'ticketId', 'No such ticket');
+
+type Links = Pick<UpdateJobRequest, 'customer' | 'customerId' | 'ticketId'>;
+
+/** Checks that a request's links stay within the shop, and turns its `customer` into an id. */
+export async function resolveLinks<Request extends Links>(
+  tx: Db,
+  shopId: string,
+  { customer, ...fields }: Request,
+  now: number,
+): Outcome<Omit<Request, 'customer'>> {
+  const isMissing = async (table: typeof customers | typeof tickets, id?: string | null) =>
+    !!id && (await tx.$count(table, and(eq(table.shopId, shopId), eq(table.id, id)))) === 0;
+
+  if (await isMissing(tickets, fields.ticketId)) return NO_SUCH_TICKET;
+  if (await isMissing(customers, fields.customerId)) return NO_SUCH_CUSTOMER;
+  if (!customer) return fields;
+  const found = await findOrCreateCustomer(tx, shopId, customer, now);
+  return found instanceof Failure ? found : { ...fields, customerId: found.id };
+}
+
+/** A customer keeps the place of their first job, to be offered for the next. */
+export async function savePlaceOfCustomer(
+  tx: Db,
+  { customerId, address, lat, lng }: Pick<Job, 'customerId' | 'address' | 'lat' | 'lng'>,
+): Promise<void> {
+  if (!customerId) return;
+  await tx
+    .update(customers)
+    .set({ address, lat, lng })
+    .where(and(eq(customers.id, customerId), isNull(customers.address)));
+}

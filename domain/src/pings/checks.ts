@@ -8,6 +8,11 @@ export interface AcceptedPing extends Fix {
   id: string;
 }
 
+export type Verdict = AcceptedPing | PingRefusal;
+
+export const isAccepted = (verdict: Verdict): verdict is AcceptedPing =>
+  typeof verdict !== 'string';
+
 export interface CheckContext {
   now: number;
   correctionMs: number;
@@ -25,8 +30,8 @@ const CHECKS: [PingRefusal, Check][] = [
   ['after_shift', ({ at }, { shift }) => at > latestEnd(shift)],
 ];
 
-/** Reads one ping of an upload and puts it on the server's clock, or says why it is refused. */
-export function checkPing(sent: unknown, context: CheckContext): AcceptedPing | PingRefusal {
+/** Reads one ping of an upload, or says why it is refused. Its time is still the phone's. */
+export function readPing(sent: unknown): Verdict {
   const { data, error } = pingSchema.safeParse(sent);
   if (error) {
     const isWellFormed = error.issues.every(
@@ -34,9 +39,13 @@ export function checkPing(sent: unknown, context: CheckContext): AcceptedPing | 
     );
     return isWellFormed ? 'out_of_range' : 'malformed';
   }
+  const { id, lat, lng, accuracyM, at } = data;
+  return { id, lat, lng, accuracyM, at: Date.parse(at) };
+}
 
-  const { id, lat, lng, accuracyM } = data;
-  const ping = { id, lat, lng, accuracyM, at: Date.parse(data.at) + context.correctionMs };
+/** Puts a ping on the server's clock, and gives it back unless a check refuses it. */
+export function checkPing(read: AcceptedPing, context: CheckContext): Verdict {
+  const ping = { ...read, at: read.at + context.correctionMs };
   return CHECKS.find(([, refuses]) => refuses(ping, context))?.[0] ?? ping;
 }
 

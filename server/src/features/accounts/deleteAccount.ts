@@ -32,7 +32,7 @@ export async function deleteAccount(
     const member = members.find(({ id }) => id === caller.staffId);
     if (!member) return REMOVED;
     if (isLastAdmin(members, member.id)) {
-      return request.deleteShop ? deleteShop(tx, caller.shopId, now) : SHOP_GOES_TOO;
+      return request.deleteShop ? deleteShop(tx, caller.shopId) : SHOP_GOES_TOO;
     }
     await dismiss(tx, member, now);
     return deleteShifts(tx, eq(shifts.staffId, member.id));

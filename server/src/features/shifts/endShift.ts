@@ -11,7 +11,7 @@ import { announce } from '../live/changes';
 import { deletePings } from '../pings/storedPings';
 import type { Services } from '../services';
 import { toShift, type ShiftRow } from './shiftRows';
-import { lockTechnician } from './technicianLock';
+import { lockTechnicians } from './technicianLock';
 
 /** Every ending goes through here, under the technician's lock. Nothing from after it is kept. */
 export async function storeEnd(
@@ -38,7 +38,7 @@ export function endShift(
 ): Outcome<Shift> {
   const now = clock.now();
   return inTransaction(db, async (tx) => {
-    await lockTechnician(tx, staffId, now);
+    await lockTechnicians(tx, staffId);
     const [shift] = await tx
       .select()
       .from(shifts)
@@ -59,7 +59,7 @@ export async function endOpenShift(
   reason: EndReason,
   now: number,
 ): Promise<void> {
-  await lockTechnician(tx, staffId, now);
+  await lockTechnicians(tx, staffId);
   const [open] = await tx
     .select()
     .from(shifts)
@@ -72,7 +72,7 @@ export async function closeForgottenShifts(db: Database, now: number): Promise<v
   const isForgotten = and(isNull(shifts.endedAt), lte(shifts.startedAt, now - MAX_SHIFT_MS));
   for (const { id, staffId } of await db.select().from(shifts).where(isForgotten)) {
     await inTransaction(db, async (tx) => {
-      await lockTechnician(tx, staffId, now);
+      await lockTechnicians(tx, staffId);
       const [shift] = await tx.select().from(shifts).where(eq(shifts.id, id));
       if (shift) await storeEnd(tx, shift, latestEnd(shift), 'time_limit');
     });

@@ -6,7 +6,7 @@ import { pings, shifts } from '../../persistence/schema';
 import { announce } from '../live/changes';
 import { deletePings } from '../pings/storedPings';
 import { deleteShifts } from './shiftRows';
-import { lockTechnician } from './technicianLock';
+import { lockTechnicians } from './technicianLock';
 
 /** Each shift is a transaction of its own, which bounds how long new pings wait behind one. */
 export async function deleteOldPositions(
@@ -24,7 +24,7 @@ export async function deleteOldPositions(
   for (const shift of old) {
     if (stop.aborted) return;
     await inTransaction(db, async (tx) => {
-      await lockTechnician(tx, shift.staffId, now);
+      await lockTechnicians(tx, shift.staffId);
       if (latestEnd(shift) < cutoff) await deleteShifts(tx, eq(id, shift.id));
       else await deletePings(tx, shift.id, lt(pings.at, cutoff));
       await announce(tx, [{ kind: 'technician', shopId: shift.shopId, id: shift.staffId }]);

@@ -12,7 +12,7 @@ import type { Services } from '../services';
 import { isActiveTechnician } from '../staff/technicians';
 import { storeEnd } from './endShift';
 import { toShift } from './shiftRows';
-import { lockTechnician } from './technicianLock';
+import { lockTechnicians } from './technicianLock';
 
 function refuseStartTime(startedAt: number, now: number): Failure | null {
   if (startedAt < now - RETENTION_MS) {
@@ -65,7 +65,7 @@ export function startShift(
   const startedAt = Date.parse(request.startedAt) + clockCorrectionMs(skewMs);
 
   return inTransaction(services.db, async (tx) => {
-    await lockTechnician(tx, staffId, now);
+    await lockTechnicians(tx, staffId);
     const [known] = await tx.select().from(shifts).where(eq(shifts.id, request.id));
     if (known) return known.staffId === staffId ? toShift(known, now) : ID_TAKEN;
 

@@ -3,11 +3,11 @@ import type { Db } from '../../persistence/database';
 import { shifts, shops, staff, users } from '../../persistence/schema';
 import { announce } from '../live/changes';
 import { deleteShifts } from '../shifts/shiftRows';
-import { lockAndCountUploads } from '../shifts/technicianLock';
+import { lockTechnicians } from '../shifts/technicianLock';
 import { revokeAllInvites } from '../staff/invites';
 
 /** Everything but sign-ins and pings follows the shop through its foreign keys. */
-export async function deleteShop(tx: Db, shopId: string, now: number): Promise<void> {
+export async function deleteShop(tx: Db, shopId: string): Promise<void> {
   // First, so that someone who is joining right now is either refused or seen below.
   await revokeAllInvites(tx, shopId);
   const ofShop = eq(staff.shopId, shopId);
@@ -16,7 +16,7 @@ export async function deleteShop(tx: Db, shopId: string, now: number): Promise<v
   await tx
     .delete(users)
     .where(inArray(users.id, tx.select({ id: staff.userId }).from(staff).where(ofShop)));
-  await lockAndCountUploads(tx, new Map(members.map(({ id }) => [id, 0])), now);
+  await lockTechnicians(tx, ...members.map(({ id }) => id));
   await deleteShifts(tx, eq(shifts.shopId, shopId));
   await tx.delete(shops).where(eq(shops.id, shopId));
   await announce(

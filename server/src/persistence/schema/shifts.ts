@@ -56,7 +56,7 @@ export const pings = pgTable(
   (table) => [primaryKey({ columns: [table.shiftId, table.id] })],
 );
 
-/** The row that is locked to change a technician's shifts or pings. */
+/** Whoever changes a technician's shifts or pings holds this row, and raises its revision. */
 export const technicianLocks = pgTable('technician_locks', {
   staffId: uuid()
     .primaryKey()

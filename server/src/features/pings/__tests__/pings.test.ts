@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, MINUTE, SECOND, toIso } from '@service-tracking/domain/common/time';
+import { readPing } from '@service-tracking/domain/pings/checks';
 import { MAX_PINGS_PER_SHIFT } from '@service-tracking/domain/shifts/limits';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
@@ -7,6 +8,9 @@ import { PLACE, type TestMember } from '../../../__tests__/support/testClient';
 import { TestClock } from '../../../__tests__/support/testClock';
 import { serverForFile } from '../../../__tests__/support/testServer';
 import { shifts } from '../../../persistence/schema';
+import { judgeUpload } from '../judgeUpload';
+import { readCases } from '../readCases';
+import { saveCases } from '../saveCases';
 import { readFixes } from '../storedPings';
 
 const clock = new TestClock().set('2027-03-01T09:00:00Z');
@@ -187,6 +191,34 @@ describe('off shift is private', () => {
     expect(await storedTimes()).toEqual([ago(40), ago(35)]);
   });
 
+  test('an end that races with uploads leaves nothing from after it, and all from before', async () => {
+    const early = [50, 49, 48, 47, 46, 45];
+    const uploads = early.map(async (minutes) => {
+      for (const at of [ago(minutes - 40), ago(minutes)]) await send({ at });
+    });
+    await Promise.all([...uploads, technician.endShift(shiftId, ago(30))]);
+    expect(await storedTimes()).toEqual(early.map(ago));
+    expect((await marker()).at).toBe(ago(45));
+  });
+
+  test('an upload that was judged before an end cannot be saved after it', async () => {
+    const { db } = server.services;
+    const pings = [{ id: randomUUID(), ...PLACE, at: clock.iso() }];
+    const request = { shiftId, sentAt: clock.iso(), pings };
+    const upload = {
+      request,
+      staffId: technician.id,
+      receivedAt: clock.now(),
+      read: pings.map(readPing),
+    };
+    const cases = await readCases(db, [upload], 0);
+    expect(judgeUpload(cases[0], 120)).toMatchObject({ results: [{ outcome: 'stored' }] });
+
+    await technician.endShift(shiftId, ago(30));
+    expect(await saveCases(db, cases, 0)).toEqual(new Set());
+    expect([await storedTimes(), await marker()]).toEqual([[], null]);
+  });
+
   test('health is shown on shift only', async () => {
     const health = { batteryPercent: 3, powerSaving: true };
     await technician.sendPings(shiftId, [], { health });
@@ -238,7 +270,7 @@ describe('limits', () => {
       'stored',
       'duplicate',
     ]);
-    expect(await outcomes({}, {})).toEqual(['stored', 'shift_full']);
+    expect(await outcomes({}, {}, first)).toEqual(['stored', 'shift_full', 'duplicate']);
   });
 
   test('uploads in a minute, for each technician', async () => {

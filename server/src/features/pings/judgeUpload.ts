@@ -1,0 +1,58 @@
+import { MINUTE, toIso } from '@service-tracking/domain/common/time';
+import {
+  checkPing,
+  idAsSent,
+  isAccepted,
+  type Verdict,
+} from '@service-tracking/domain/pings/checks';
+import type { PingReceipt, PingResult } from '@service-tracking/domain/pings/schemas';
+import { advanceMarker } from '@service-tracking/domain/positions/marker';
+import { clockCorrectionMs, clockSkewMs } from '@service-tracking/domain/shifts/clock';
+import { MAX_PINGS_PER_SHIFT } from '@service-tracking/domain/shifts/limits';
+import { notFound, tooFast, type Failure } from '../../common/failure';
+import { toShift } from '../shifts/shiftRows';
+import type { ShiftDraft, UploadCase } from './upload';
+
+function addPing(shift: ShiftDraft, id: PingResult['id'], verdict: Verdict): PingResult {
+  if (!isAccepted(verdict)) return { id, outcome: 'refused', reason: verdict };
+  if (shift.knownIds.has(verdict.id)) return { id, outcome: 'duplicate' };
+  if (shift.pingCount >= MAX_PINGS_PER_SHIFT)
+    return { id, outcome: 'refused', reason: 'shift_full' };
+
+  shift.knownIds.add(verdict.id);
+  shift.newPings.push(verdict);
+  shift.pingCount += 1;
+  return { id, outcome: 'stored' };
+}
+
+/**
+ * An upload's way, in order: rate, owner, clock, range, shift bounds, duplicates, marker. What is
+ * to be stored is entered in the case's sender and shift.
+ */
+export function judgeUpload(
+  { upload, sender, shift }: UploadCase,
+  uploadsPerMinute: number,
+): PingReceipt | Failure {
+  const { request, read, receivedAt: now } = upload;
+  sender.uploads += 1;
+  if (sender.uploads > uploadsPerMinute) {
+    return tooFast(`At most ${uploadsPerMinute} uploads a minute`, MINUTE - (now % MINUTE));
+  }
+  if (!shift) return notFound('shift');
+
+  const correctionMs = clockCorrectionMs(clockSkewMs(request.sentAt, now), shift.clockSkewMs);
+  const context = { now, correctionMs, shift };
+  const firstNew = shift.newPings.length;
+  const results = read.map((ping, index) => {
+    const verdict = isAccepted(ping) ? checkPing(ping, context) : ping;
+    return addPing(shift, idAsSent(request.pings[index]), verdict);
+  });
+  shift.marker = advanceMarker(shift.marker, shift.newPings.slice(firstNew));
+
+  const receipt = { results, shift: toShift(shift, now) };
+  // What a phone says of itself off shift is nobody's business.
+  if (request.health && receipt.shift.endedAt === null) {
+    shift.newHealth = { ...request.health, at: toIso(now) };
+  }
+  return receipt;
+}

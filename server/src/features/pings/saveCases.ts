@@ -1,0 +1,70 @@
+import { arrayLiteral } from '../../persistence/arrayLiteral';
+import { preparedQuery, type Db } from '../../persistence/database';
+import { CHANGES_CHANNEL, encodeChanges } from '../live/changes';
+import type { ShiftDraft, UploadCase } from './upload';
+
+// The first step takes the locks of `lockTechnicians`, in the same order.
+const saveRows = preparedQuery<{ staffIds: string[] }>(
+  'save_upload_cases',
+  `with unchanged as (
+     insert into technician_locks as locks (staff_id, revision, minute, uploads)
+     select id, revision + 1, $1, uploads
+     from unnest($2::uuid[], $3::int8[], $4::int[]) as sent (id, revision, uploads)
+     join staff using (id) order by id
+     on conflict (staff_id) do update
+       set revision = excluded.revision, minute = excluded.minute, uploads = excluded.uploads
+       where locks.revision + 1 = excluded.revision
+     returning staff_id
+   ), moved as (
+     update shifts set
+       ping_count = sent.ping_count, marker = sent.marker, health = coalesce(sent.health, shifts.health)
+     from unnest($5::uuid[], $6::int[], $7::json[], $8::json[]) with ordinality
+       as sent (id, ping_count, marker, health, place)
+     where shifts.id = sent.id and shifts.staff_id in (select staff_id from unchanged)
+     returning shifts.id, place
+   ), stored as (
+     insert into pings (shift_id, id, at, lat, lng, accuracy_m)
+     select moved.id, sent.id, to_timestamp(at / 1000), lat, lng, accuracy_m
+     from unnest($9::int[], $10::uuid[], $11::float8[], $12::float8[], $13::float8[], $14::float8[])
+       as sent (place, id, at, lat, lng, accuracy_m)
+     join moved using (place)
+   )
+   select array(select staff_id from unchanged) as "staffIds",
+     (select count(pg_notify('${CHANGES_CHANNEL}', payload)) from unnest($15::text[]) as payload)`,
+);
+
+function hasNews(shift: ShiftDraft | null): shift is ShiftDraft {
+  return shift !== null && (shift.newPings.length > 0 || shift.newHealth !== null);
+}
+
+/**
+ * Stores and announces the judged cases in one statement. A sender who has changed since they were
+ * read is left out whole; the others' ids are returned.
+ */
+export async function saveCases(db: Db, cases: UploadCase[], minute: number): Promise<Set<string>> {
+  const senders = [...new Set(cases.map(({ sender }) => sender))];
+  const shifts = [...new Set(cases.map(({ shift }) => shift))].filter(hasNews);
+  const pings = shifts.flatMap(({ newPings }) => newPings);
+
+  const [saved] = await saveRows(
+    db,
+    minute,
+    ...columns(senders, 'staffId', 'revision', 'uploads'),
+    ...columns(shifts, 'id', 'pingCount'),
+    shifts.map(({ marker }) => marker),
+    shifts.map(({ newHealth }) => newHealth),
+    arrayLiteral(shifts.flatMap(({ newPings }, index) => newPings.map(() => index + 1))),
+    ...columns(pings, 'id', 'at', 'lat', 'lng', 'accuracyM'),
+    encodeChanges(
+      shifts.map(({ shopId, staffId }) => ({ kind: 'technician', shopId, id: staffId })),
+    ),
+  );
+  return new Set(saved?.staffIds);
+}
+
+function columns<Name extends string>(
+  rows: Record<NoInfer<Name>, string | number | null>[],
+  ...names: Name[]
+): string[] {
+  return names.map((name) => arrayLiteral(rows.map((row) => row[name])));
+}

@@ -1,0 +1,7 @@
+/**
+ * An array parameter of numbers or checked UUIDs, which need no quoting. The driver would escape
+ * each element, and on the way of a ping that is a good part of the work.
+ */
+export function arrayLiteral(values: readonly (string | number | null)[]): string {
+  return `{${values.map((value) => value ?? 'null').join()}}`;
+}

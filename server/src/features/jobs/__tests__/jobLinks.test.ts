@@ -1,11 +1,12 @@
 import { DAY, HOUR, MINUTE } from '@service-tracking/domain/common/time';
 import { beforeEach, expect, test } from 'vitest';
 import { PLACE, type TestMember } from '../../../__tests__/support/testClient';
+import { TestClock } from '../../../__tests__/support/testClock';
 import { serverForFile } from '../../../__tests__/support/testServer';
 import { createTicket } from '../../../__tests__/support/testTickets';
 
-const server = await serverForFile();
-const { clock } = server;
+const clock = new TestClock().set('2027-03-01T09:00:00Z');
+const server = await serverForFile({ clock });
 const JOAO = { name: 'João Silva', phone: '0501 234 56 70' };
 
 let admin: TestMember;

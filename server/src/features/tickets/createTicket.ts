@@ -10,6 +10,7 @@ import { tickets } from '../../persistence/schema';
 import type { Caller } from '../accounts/caller';
 import { refuseExpiredPlan } from '../billing/plans';
 import { findOrCreateCustomer } from '../customers/findOrCreateCustomer';
+import { queueMessages } from '../messages/queueMessages';
 import type { Services } from '../services';
 import { readTicket } from './readTicket';
 import { unlockColumns } from './unlockCodes';
@@ -58,6 +59,7 @@ export async function createTicket(
       createdAt: now,
     });
     if (!isNew) return ID_TAKEN;
+    await queueMessages(tx, { shopId, id }, now);
     return null;
   });
 

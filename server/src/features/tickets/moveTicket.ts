@@ -6,6 +6,7 @@ import { Failure, fieldFailure, type Outcome } from '../../common/failure';
 import { inTransaction } from '../../persistence/database';
 import { statusChanges, tickets } from '../../persistence/schema';
 import type { Caller } from '../accounts/caller';
+import { queueMessages } from '../messages/queueMessages';
 import type { Services } from '../services';
 import { readTicket } from './readTicket';
 import { lockTicket, NO_SUCH_TICKET, TICKET_CLOSED } from './ticketRows';
@@ -40,6 +41,7 @@ export function moveTicket(
     const closedAt = isTicketOpen(to) ? null : at;
     await tx.update(tickets).set({ status: to, closedAt }).where(eq(tickets.id, ticketId));
     await tx.insert(statusChanges).values({ shopId, ticketId, staffId, from, to, reason, at });
+    if (to === 'ready') await queueMessages(tx, ticket, at);
     return readTicket(tx, caller, ticketId, at);
   });
 }

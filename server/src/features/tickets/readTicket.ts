@@ -6,6 +6,7 @@ import type { Db } from '../../persistence/database';
 import { customers, jobs, staff, tickets } from '../../persistence/schema';
 import type { Caller } from '../accounts/caller';
 import { jobsVisibleTo } from '../jobs/readJobs';
+import { readNotifications } from '../messages/readNotifications';
 import { readReveals, readStatusChanges, readWorkEntries } from './history';
 import { NO_SUCH_TICKET, ticketsVisibleTo } from './ticketRows';
 import { unlockTypeAt } from './unlockCodes';
@@ -64,7 +65,7 @@ export async function readTicket(db: Db, caller: Caller, id: string, now: number
     unlockType: unlockTypeAt(row, now),
     statusChanges: await readStatusChanges(db, key),
     workEntries: await readWorkEntries(db, key),
-    notifications: [],
+    notifications: await readNotifications(db, key),
     reveals: caller.role === 'admin' ? await readReveals(db, key) : [],
     jobs: await readLinkedJobs(db, caller, id),
   };

@@ -1,4 +1,4 @@
-import { statSync } from 'node:fs';
+import { closeSync, openSync, readSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { z } from 'zod';
 import { OperatorError } from './operatorError';
@@ -20,6 +20,18 @@ const path = z.string().transform((given) => resolve(given));
 const standInMode = oneOf('accept', 'refuse', 'delay').default('accept');
 const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
+function isPmtiles(file: string): boolean {
+  const start = Buffer.alloc(8);
+  try {
+    const descriptor = openSync(file, 'r');
+    readSync(descriptor, start);
+    closeSync(descriptor);
+  } catch {
+    return false;
+  }
+  return start.toString() === 'PMTiles\x03';
+}
+
 /** Each error text completes the sentence "Set NAME to ...". */
 const settingsSchema = z.object({
   PORT: wholeNumber(0, 65_535).default(3000),
@@ -34,9 +46,7 @@ const settingsSchema = z.object({
     .transform((url) => url.replace(/\/+$/, ''))
     .optional(),
   BASEMAP_FILE: path
-    .refine((file) => statSync(file, { throwIfNoEntry: false })?.isFile(), {
-      error: 'the path of an existing .pmtiles file',
-    })
+    .refine(isPmtiles, 'the path of a readable PMTiles file of version 3')
     .optional(),
   BILLING: oneOf('operator', 'local').default('operator'),
   NEW_SHOPS: oneOf('open', 'closed').optional(),

@@ -25,12 +25,15 @@ export async function streamEvents(
     'x-accel-buffering': 'no',
   });
 
+  // A large shop's snapshot is no sign of a slow reader, and a second one may follow it at once.
+  let roomForSnapshots = 0;
   const watcher: Watcher = {
     caller,
     wantsPositions,
     send(event, json) {
       if (response.writableEnded) return;
-      if (response.writableLength > MAX_UNSENT_BYTES) watcher.close();
+      if (event === 'snapshot') roomForSnapshots = 2 * Buffer.byteLength(json);
+      if (response.writableLength > MAX_UNSENT_BYTES + roomForSnapshots) watcher.close();
       else response.write(`event: ${event}\ndata: ${json}\n\n`);
     },
     close() {

@@ -5,7 +5,7 @@ import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zo
 import { notFound } from '../common/failure';
 import type { LiveUpdates } from '../features/live/liveUpdates';
 import type { Services } from '../features/services';
-import { handleError, MAX_BODY_BYTES, sendFailure } from './failures';
+import { handleError, MAX_BODY_BYTES, refuseUnreadable, sendFailure } from './failures';
 import { mountRoute } from './mountRoute';
 import { routes } from './routes';
 import { webApp } from './webApp';
@@ -24,6 +24,9 @@ export async function buildApp(
     requestTimeout: 60 * SECOND,
     trustProxy: services.settings.TRUSTED_PROXIES ?? false,
     frameworkErrors: handleError,
+    clientErrorHandler: refuseUnreadable,
+    // A request that arrives during a stop is still served, and not given Fastify's own error body.
+    return503OnClosing: false,
   });
 
   app.setValidatorCompiler(validatorCompiler);

@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import type { ErrorBody } from '@service-tracking/domain/common/errors';
 import { SECOND } from '@service-tracking/domain/common/time';
 import type {
@@ -28,7 +29,7 @@ const BODY_TOO_LARGE = new Failure(
   'too_large',
   `A request may hold at most ${MAX_BODY_BYTES / 1024} kB`,
 );
-const UNAVAILABLE = new Failure(
+export const UNAVAILABLE = new Failure(
   'unavailable',
   'unavailable',
   'The server is busy. Try again shortly',
@@ -77,4 +78,17 @@ export function handleError(
   request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
   const body: ErrorBody = { code: 'internal', message: 'Something went wrong on the server' };
   return reply.code(500).send(body);
+}
+
+/** For what Node.js cannot read as HTTP, where there is no request to reply to. */
+export function refuseUnreadable({ message }: Error, socket: Socket): void {
+  const body = JSON.stringify({ code: 'bad_request', message } satisfies ErrorBody);
+  const head = [
+    'HTTP/1.1 400 Bad Request',
+    'content-type: application/json',
+    `content-length: ${Buffer.byteLength(body)}`,
+    'connection: close',
+  ];
+  if (socket.writable) socket.write(`${head.join('\r\n')}\r\n\r\n${body}`);
+  socket.destroy();
 }

@@ -5,6 +5,8 @@ import { Failure, type Outcome } from '../common/failure';
 import { authenticate, SIGNED_OUT, WRONG_ROLE, type Caller } from '../features/accounts/caller';
 import type { LiveUpdates } from '../features/live/liveUpdates';
 import type { Services } from '../features/services';
+import { networkOf } from '../features/throttling/network';
+import { Backlog } from './backlog';
 import { sendFailure } from './failures';
 import type { Access, Route } from './route';
 
@@ -49,6 +51,7 @@ export function mountRoute(
   services: Services,
   live: LiveUpdates,
 ): void {
+  const backlog = new Backlog();
   app.route({
     method: route.method,
     url: route.url,
@@ -58,23 +61,18 @@ export function mountRoute(
     // Before the body is read, so that a stranger's is never parsed.
     async onRequest(request, reply) {
       reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
-      const caller = await admit(services, route.access, request);
+      const caller = await backlog.run(request, () => admit(services, route.access, request));
       if (caller instanceof Failure) return sendFailure(reply, caller);
       request.caller = caller;
     },
 
     async handler(request, reply) {
       const { caller, params, query, body } = request;
-      const result = await route.handle({
-        services,
-        live,
-        caller,
-        params,
-        query,
-        body,
-        request,
-        reply,
-      });
+      // Routes use the address only for limits. A socket that has closed has none.
+      Object.defineProperty(request, 'ip', { value: networkOf(request.ip ?? '') });
+      const result = await backlog.run(request, () =>
+        route.handle({ services, live, caller, params, query, body, request, reply }),
+      );
       if (result instanceof Failure) return sendFailure(reply, result);
       if (route.streams) return reply;
       return reply.code(route.reply ? 200 : 204).send(result);

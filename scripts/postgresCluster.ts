@@ -1,4 +1,4 @@
-import { execFileSync, spawn } from 'node:child_process';
+import { execFileSync, spawn, type SpawnOptionsWithoutStdio } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
@@ -9,6 +9,10 @@ import { findProgram, StepFailed } from './programs';
 
 export interface PostgresCluster {
   url: string;
+  /** `SIGINT` is a clean stop, and `SIGQUIT` is like a crash. */
+  stop: (signal: NodeJS.Signals) => Promise<void>;
+  /** Starts it again, on the same port. */
+  start: () => Promise<void>;
   /** Stops the server and deletes its data. */
   remove: () => Promise<void>;
 }
@@ -33,9 +37,35 @@ export async function freePort(): Promise<number> {
   return port;
 }
 
+async function runServer(
+  program: string,
+  args: string[],
+  options: SpawnOptionsWithoutStdio,
+): Promise<PostgresCluster['stop']> {
+  const server = spawn(program, args, options);
+  const stopWithUs = (): boolean => server.kill('SIGINT');
+  process.once('exit', stopWithUs);
+  const exited = once(server, 'close').then(() => void process.off('exit', stopWithUs));
+
+  let output = '';
+  await new Promise((resolve, reject) => {
+    server.stderr.on('data', function untilReady(chunk) {
+      output += chunk;
+      if (!output.includes('ready to accept connections')) return;
+      resolve(server.stderr.off('data', untilReady).resume());
+    });
+    exited.then(() => reject(new StepFailed(`PostgreSQL did not start:\n${output}`)), reject);
+  });
+
+  return (signal) => {
+    server.kill(signal);
+    return exited;
+  };
+}
+
 /** Starts a throw-away server on loopback, from the programs in `binDir`. */
-export async function startCluster(binDir: string): Promise<PostgresCluster> {
-  const folder = mkdtempSync(join(tmpdir(), 'service-tracking-postgres-'));
+export async function startCluster(binDir: string, parent = tmpdir()): Promise<PostgresCluster> {
+  const folder = mkdtempSync(join(parent, 'service-tracking-postgres-'));
   // PostgreSQL refuses to run as root.
   const user = process.getuid?.() === 0 ? NOBODY : undefined;
   if (user) chownSync(folder, user.uid, user.gid);
@@ -49,27 +79,19 @@ export async function startCluster(binDir: string): Promise<PostgresCluster> {
 
   const port = await freePort();
   const address = ['-h', '127.0.0.1', '-p', String(port), '-k', ''];
-  const server = spawn(join(binDir, 'postgres'), ['-D', 'data', ...address], options);
-  const exited = once(server, 'close').then(() => rmSync(folder, { recursive: true }));
-  const stop = (): boolean => server.kill('SIGINT');
-  process.once('exit', stop);
-
-  let output = '';
-  await new Promise((resolve, reject) => {
-    server.stderr.on('data', function untilReady(chunk) {
-      output += chunk;
-      if (!output.includes('ready to accept connections')) return;
-      resolve(server.stderr.off('data', untilReady).resume());
-    });
-    exited.then(() => reject(new StepFailed(`PostgreSQL did not start:\n${output}`)), reject);
+  const run = () => runServer(join(binDir, 'postgres'), ['-D', 'data', ...address], options);
+  const removeFolder = (): void => rmSync(folder, { recursive: true, force: true });
+  let stop = await run().catch((error: unknown) => {
+    removeFolder();
+    throw error;
   });
 
   return {
     url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`,
-    async remove() {
-      process.off('exit', stop);
-      stop();
-      await exited;
+    stop: (signal) => stop(signal),
+    async start() {
+      stop = await run();
     },
+    remove: () => stop('SIGINT').then(removeFolder),
   };
 }

@@ -12,8 +12,15 @@ function vitest(project: string, env: NodeJS.ProcessEnv = {}, args: string[] = [
   });
 }
 
+const FAULTS = 'server/src/__tests__/faults';
+const WITHOUT_FAULTS = ['--exclude', `${FAULTS}/**`];
+
 function apiOnPostgres(url: string): Promise<void> {
-  return vitest('api', { TEST_DATABASE_URL: url }, ['--exclude', '**/persistence/embedded/**']);
+  return vitest('api', { TEST_DATABASE_URL: url }, [
+    ...WITHOUT_FAULTS,
+    '--exclude',
+    '**/persistence/embedded/**',
+  ]);
 }
 
 export const SUITES = {
@@ -24,13 +31,17 @@ export const SUITES = {
     await runTool('tsc', ['--project', 'mobile']);
   },
   unit: () => vitest('unit'),
-  api: () => vitest('api'),
+  api: () => vitest('api', {}, WITHOUT_FAULTS),
   async postgres() {
     if (process.env.TEST_DATABASE_URL) return apiOnPostgres(process.env.TEST_DATABASE_URL);
     const binDir = findPostgres();
     if (!binDir) return { missing: 'install PostgreSQL, or set TEST_DATABASE_URL' };
     const cluster = await startCluster(binDir);
     return apiOnPostgres(cluster.url).finally(cluster.remove);
+  },
+  async faults() {
+    if (!findPostgres()) return { missing: 'install PostgreSQL' };
+    return vitest('api', {}, [FAULTS]);
   },
   simulation: () => vitest('simulation'),
   mobile: () => runTool('jest', [], { cwd: fromRoot('mobile') }),

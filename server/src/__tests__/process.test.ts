@@ -1,14 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { readdir, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { join } from 'node:path';
-import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
-import { TestClient, TestMember } from './support/testClient';
-import { TestClock } from './support/testClock';
+import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { NO_UPLOAD_LIMIT, phonesOnShift, signUp, startLoad } from './support/pingLoad';
 import { createEmbeddedDatabase, createTestDatabase } from './support/testDatabase';
 import { buildProgram, runProgram } from './support/testProgram';
-import { newShopRequest } from './support/testServer';
 
 const KILL_ROUNDS = Number(process.env.KILL_ROUNDS ?? 2);
 
@@ -18,16 +15,6 @@ async function freshSettings(create = createTestDatabase) {
   const database = await create();
   onTestFinished(database.remove);
   return database.env;
-}
-
-async function signUp(url) {
-  const clock = new TestClock();
-  const session = await new TestClient(url, clock).ok(
-    'POST',
-    '/auth/create-shop',
-    newShopRequest(),
-  );
-  return new TestMember(url, clock, session);
 }
 
 describe('a start that cannot work ends with one line of advice', () => {
@@ -85,44 +72,24 @@ test.each(['SIGTERM', 'SIGINT'])('%s stops it cleanly with a stream open', async
   expect(await readdir(env.DATA_DIR)).not.toContain('database.lock');
 });
 
-/** Sends pings until the server goes away, noting each that it acknowledged. */
-async function sendUntilCutOff(technician, shiftId, acknowledged, nextPing) {
-  for (;;) {
-    const ping = nextPing();
-    const receipt = await technician.sendPings(shiftId, [ping]).catch((error) => {
-      // fetch reports a dead connection as a TypeError. Anything else is a wrong reply.
-      if (!(error instanceof TypeError)) throw error;
-    });
-    if (!receipt) return;
-    expect(receipt.results).toEqual([{ id: ping.id, outcome: 'stored' }]);
-    acknowledged.push(ping);
-  }
-}
-
 test(
   'kill -9 under load loses nothing that was acknowledged, and the restart needs no help',
   { timeout: (KILL_ROUNDS + 1) * 60_000 },
   async () => {
-    const env = { ...(await freshSettings()), PING_REQUESTS_PER_MINUTE: '1000000' };
+    const env = { ...(await freshSettings()), ...NO_UPLOAD_LIMIT };
     let program = runProgram(env);
     const admin = await signUp(await program.ready());
-    let technician = await admin.addStaff('technician');
-    let time = Date.now() - 10 * 3_600_000;
-    const shift = await technician.startShift(new Date(time).toISOString());
-    const nextPing = () => ({ id: randomUUID(), at: new Date((time += 1000)).toISOString() });
+    const phones = await phonesOnShift(admin, 4);
 
     for (let round = 0; round < KILL_ROUNDS; round++) {
-      const acknowledged = [];
-      const senders = Array.from({ length: 8 }, () =>
-        sendUntilCutOff(technician, shift.id, acknowledged, nextPing),
-      );
-      await vi.waitUntil(() => acknowledged.length >= 100, { timeout: 30_000, interval: 5 });
-      await Promise.all([program.stop('SIGKILL'), ...senders]);
+      const load = startLoad(phones, [await program.ready()]);
+      await load.acknowledges(200 + 37 * round);
+      await program.stop('SIGKILL');
+      await load.stop();
+      expect([...load.answers].toSorted()).toEqual([200, 'cut off']);
 
       program = runProgram(env);
-      technician = technician.through(await program.ready());
-      const { results } = await technician.sendPings(shift.id, acknowledged);
-      expect(results).toEqual(acknowledged.map(({ id }) => ({ id, outcome: 'duplicate' })));
+      await load.expectNothingLost(await program.ready());
     }
   },
 );

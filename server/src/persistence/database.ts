@@ -68,8 +68,8 @@ export async function inTransaction<Result>(
   }
 }
 
-/** SQLSTATE classes: connection, deadlock, out of resources, shutting down, disk, read-only. */
-const TEMPORARY_STATES = /^(08|40|53|57|58|25006)/;
+/** SQLSTATE classes: connection, deadlock, out of resources, shutting down, disk, read-only, idle. */
+const TEMPORARY_STATES = /^(08|40|53|57|58|25006|25P03)/;
 
 /** Whether the database is away or overloaded, so that the same request may work later. */
 export function isDatabaseUnavailable(error: unknown): boolean {

@@ -7,9 +7,9 @@ import { openPostgres } from './postgres';
 
 /** Opens PostgreSQL or the embedded database, with its schema up to date. */
 export async function openConnection(settings: Settings, log: Logger): Promise<Connection> {
-  const connection = settings.DATABASE_URL
-    ? await openPostgres(settings.DATABASE_URL, log)
-    : await openEmbedded(settings.DATA_DIR, log);
+  if (settings.DATABASE_URL) return openPostgres(settings.DATABASE_URL, log);
+
+  const connection = await openEmbedded(settings.DATA_DIR, log);
   try {
     await migrateSchema(connection.pool);
     return connection;

@@ -1,21 +1,55 @@
+import { Socket } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { SECOND } from '@service-tracking/domain/common/time';
+import { MINUTE, SECOND } from '@service-tracking/domain/common/time';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { OperatorError } from '../operatorError';
 import type { ChannelListener, Connection } from './connection';
+import { migrateSchema } from './migrate';
 
 const RELISTEN_DELAY_MS = SECOND / 2;
 const LISTENER_PROBE_MS = 10 * SECOND;
+const CLOSE_GRACE_MS = 5 * SECOND;
 
-export async function openPostgres(connectionString: string, log: Logger): Promise<Connection> {
-  const config = { connectionString, connectionTimeoutMillis: 5 * SECOND, keepAlive: true };
+const TIME_LIMITS = {
+  statement_timeout: MINUTE,
+  // For when not even PostgreSQL's own refusal arrives.
+  query_timeout: MINUTE + 5 * SECOND,
+  // A process that is cut off mid-transaction must not keep its locks from the others.
+  idle_in_transaction_session_timeout: MINUTE,
+};
+
+/** On a connection without the time limits, since a migration may take long. */
+async function prepare(config: pg.PoolConfig): Promise<void> {
   const pool = new pg.Pool(config);
+  try {
+    await pool.query('select 1').catch((error: Error & { code?: string }) => {
+      const cause = error.message || error.code;
+      throw new OperatorError(
+        `Cannot use PostgreSQL (${cause}). Start it, or correct DATABASE_URL.`,
+      );
+    });
+    await migrateSchema(pool);
+  } finally {
+    await pool.end();
+  }
+}
+
+/** Connects, with the schema up to date. */
+export async function openPostgres(connectionString: string, log: Logger): Promise<Connection> {
+  const sockets = new Set<Socket>();
+  function stream(): Socket {
+    const socket = new Socket().once('close', () => sockets.delete(socket));
+    sockets.add(socket);
+    return socket;
+  }
+  /** The driver's own goodbye would wait for a server that no longer answers. */
+  const cutAll = (): void => sockets.forEach((socket) => socket.destroy());
+
+  const config = { connectionString, stream, connectionTimeoutMillis: 5 * SECOND, keepAlive: true };
+  await prepare(config);
+  const pool = new pg.Pool({ ...config, ...TIME_LIMITS });
   pool.on('error', (err) => log.warn({ err }, 'Lost an idle database connection'));
-  await pool.query('select 1').catch((error: Error & { code?: string }) => {
-    const cause = error.message || error.code;
-    throw new OperatorError(`Cannot use PostgreSQL (${cause}). Start it, or correct DATABASE_URL.`);
-  });
 
   const closing = new AbortController();
   let listening: pg.Client | null = null;
@@ -35,10 +69,12 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
     }
 
     listening = client;
-    // A connection that only listens would never notice that the other end has gone.
-    const probe = setInterval(() => client.query('select 1').catch(drop), LISTENER_PROBE_MS);
+    // A server that vanishes closes nothing. What is silent here is silent for the pool too.
+    const probe = setTimeout(() => {
+      client.query('select 1').then(() => probe.refresh(), cutAll);
+    }, LISTENER_PROBE_MS);
     client.once('end', () => {
-      clearInterval(probe);
+      clearTimeout(probe);
       listening = null;
       listener.onInterrupted();
       void listenAgain(channel, listener);
@@ -59,6 +95,7 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
     isListening: () => listening !== null,
     async close() {
       closing.abort();
+      setTimeout(cutAll, CLOSE_GRACE_MS).unref();
       await Promise.all([listening?.end(), pool.end()]);
     },
   };

@@ -1,0 +1,34 @@
+import { randomBytes } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { expect, onTestFinished, vi } from 'vitest';
+import { findPostgres, startCluster } from '../../../../scripts/postgresCluster';
+import { NO_UPLOAD_LIMIT, upload, type Phone } from '../support/pingLoad';
+import type { TestMember } from '../support/testClient';
+
+export const POSTGRES = findPostgres();
+
+/** An empty PostgreSQL server that this test alone uses, and the settings that point to it. */
+export async function ownPostgres(parentFolder?: string) {
+  const cluster = await startCluster(POSTGRES!, parentFolder);
+  onTestFinished(cluster.remove);
+  const DATA_DIR = await mkdtemp(join(tmpdir(), 'service-tracking-test-'));
+  onTestFinished(() => rm(DATA_DIR, { recursive: true }));
+  const SECRET_KEY = randomBytes(32).toString('hex');
+  return { cluster, env: { DATABASE_URL: cluster.url, DATA_DIR, SECRET_KEY, ...NO_UPLOAD_LIMIT } };
+}
+
+/** A new stream opens, starts from the present, and carries the next ping. */
+export async function expectStreamsBack(admin: TestMember, phone: Phone) {
+  const stream = await vi.waitUntil(
+    () => admin.openStream().then((opened) => opened.status === 200 && opened),
+    { timeout: 30_000 },
+  );
+  const { technicians } = await admin.ok('GET', '/staff/positions');
+  expect((await stream.next('snapshot')).technicians).toEqual(technicians);
+
+  const ping = phone.nextPing();
+  await upload(phone, admin.url, [ping]);
+  await stream.next('technician', { position: expect.objectContaining({ at: ping.at }) });
+}

@@ -1,0 +1,100 @@
+import { MINUTE } from '@service-tracking/domain/common/time';
+import pg from 'pg';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { phonesOnShift, signUp, startLoad, upload } from '../support/pingLoad';
+import { TestClient } from '../support/testClient';
+import { buildProgram, runProgram } from '../support/testProgram';
+import { newShopRequest } from '../support/testServer';
+import { createTicket } from '../support/testTickets';
+import { ownPostgres, POSTGRES } from './support';
+
+beforeAll(buildProgram);
+
+/** Both start at the same moment, on a database that has no tables yet. */
+async function startPair(settings = {}) {
+  const { env } = await ownPostgres();
+  const urls = await Promise.all([0, 1].map(() => runProgram({ ...env, ...settings }).ready()));
+  const admin = await signUp(urls[0]);
+
+  /** Sends that many requests at once, to each process in turn, and counts them by status. */
+  async function tally(count: number, send: (client: TestClient) => Promise<{ status: unknown }>) {
+    const clients = Array.from(
+      { length: count },
+      (_, n) => new TestClient(urls[n % 2], admin.clock),
+    );
+    const counts = {};
+    for (const { status } of await Promise.all(clients.map(send)))
+      counts[status] = (counts[status] ?? 0) + 1;
+    return counts;
+  }
+
+  async function query(text: string) {
+    const client = new pg.Client(env.DATABASE_URL);
+    await client.connect();
+    return (await client.query(text).finally(() => client.end())).rows;
+  }
+
+  return { urls, admin, tally, query };
+}
+
+describe.skipIf(!POSTGRES)('two processes on one PostgreSQL', { timeout: 120_000 }, () => {
+  test('a ping to either reaches watchers on both, and a removal holds on both', async () => {
+    const { urls, admin } = await startPair();
+    const [phone] = await phonesOnShift(admin, 1);
+    const watcher = await admin.addStaff('admin');
+    const streams = await Promise.all(urls.map((url) => watcher.through(url).openStream()));
+    for (const stream of streams) await stream.next('snapshot');
+
+    for (const url of urls) {
+      const ping = phone.nextPing();
+      await upload(phone, url, [ping]);
+      const position = expect.objectContaining({ at: ping.at });
+      for (const stream of streams) await stream.next('technician', { position });
+    }
+
+    for (const { id } of [watcher, phone.technician]) await admin.ok('DELETE', `/staff/${id}`);
+    expect(await upload(phone, urls[1], [])).toMatchObject({ body: { code: 'removed' } });
+    await Promise.all(streams.map(({ ended }) => ended));
+  });
+
+  test('the same pings sent to both are stored once, with no deadlock', async () => {
+    const { urls, admin, query } = await startPair();
+    const load = startLoad(await phonesOnShift(admin, 6), urls, 3);
+    await load.acknowledges(3000);
+    await load.stop();
+
+    expect([...load.answers]).toEqual([200]);
+    const outcomes = load.acknowledged.map((each) => each.outcomes.toSorted().join());
+    expect(new Set(outcomes)).toEqual(new Set(['duplicate,stored']));
+    expect(
+      await query('select count(*)::int as n from pings union select sum(ping_count) from shifts'),
+    ).toEqual([{ n: String(outcomes.length) }]);
+  });
+
+  test('they share each limit', async () => {
+    const { admin, tally } = await startPair({ PING_REQUESTS_PER_MINUTE: '9' });
+    const { trackingNo } = await createTicket(admin);
+    const [phone] = await phonesOnShift(admin, 1);
+    const wrongPassword = { email: admin.session.email, password: 'not the password' };
+
+    expect(await tally(16, (to) => to.call('POST', '/auth/sign-in', wrongPassword))).toEqual({
+      401: 10,
+      429: 6,
+    });
+    // The admin's own shop was the first of 30.
+    expect(await tally(32, (to) => to.call('POST', '/auth/create-shop', newShopRequest()))).toEqual(
+      {
+        200: 29,
+        429: 3,
+      },
+    );
+    expect(await tally(16, (to) => to.call('GET', `/public/track/${trackingNo}`))).toEqual({
+      200: 10,
+      404: 6,
+    });
+
+    // Uploads are counted for each minute of the clock, so these must fall into one.
+    await expect.poll(() => Date.now() % MINUTE, { timeout: MINUTE }).toBeLessThan(50_000);
+    expect(await tally(16, ({ url }) => upload(phone, url, []))).toEqual({ 200: 9, 429: 7 });
+  });
+});

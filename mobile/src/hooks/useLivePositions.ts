@@ -6,7 +6,8 @@ import { feedPositions } from '../api/livePositions';
 import { serverNow, setServerTime } from '../store/clock';
 import { createPositionsStore, type PositionsStore } from '../store/positionsStore';
 import { useIsForeground } from './useIsForeground';
-import { jobKeys } from './useJobs';
+import { refreshJobs } from './useJobs';
+import { useInsteadOfJobStream } from './useJobStream';
 
 /** A copy lies in the query cache, which is kept on disk, so the map can be read offline. */
 const SAVED_KEY = ['positions'];
@@ -23,6 +24,7 @@ export function useLivePositions(): PositionsStore {
   const queryClient = useQueryClient();
   const restoring = useIsRestoring();
   const foreground = useIsForeground();
+  useInsteadOfJobStream();
 
   useEffect(() => {
     const saved = queryClient.getQueryData<Saved>(SAVED_KEY);
@@ -34,7 +36,7 @@ export function useLivePositions(): PositionsStore {
   useEffect(() => {
     if (!foreground) return;
     return feedPositions(store, {
-      onJobsStale: () => void queryClient.invalidateQueries({ queryKey: jobKeys.all }),
+      onJobsStale: () => refreshJobs(queryClient),
       onCurrent() {
         const { known } = store.getState();
         if (!known) return;

@@ -1,3 +1,5 @@
+import { mdiBriefcaseOutline } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
 import type { Job } from '@service-tracking/domain/jobs/schemas';
 import { isJobOpen } from '@service-tracking/domain/jobs/status';
 import { whoToSend, type Workload } from '@service-tracking/domain/positions/dispatch';
@@ -8,7 +10,7 @@ import { FlatList, View } from 'react-native';
 import { useUpdateJob } from '../../hooks/useJobs';
 import { useFromPositions } from '../../hooks/usePositions';
 import { errorText } from '../../utils/errorText';
-import { Text, showToast } from '../common';
+import { Button, Text, showToast } from '../common';
 import { CandidateRow } from './CandidateRow';
 import { JobSummary } from './JobRow';
 import { PanelHeader } from './PanelHeader';
@@ -23,6 +25,7 @@ interface Props {
 /** A job, and who could take it over. */
 export function JobDetail({ job, workloads, onBack }: Props): ReactElement {
   const { t } = useTranslation('map');
+  const navigation = useNavigation();
   const panel = usePanelStyles();
   const open = isJobOpen(job.status);
   const rank = useCallback(
@@ -63,6 +66,13 @@ export function JobDetail({ job, workloads, onBack }: Props): ReactElement {
             <View style={panel.card}>
               <JobSummary job={job} whole />
             </View>
+            <Button
+              compact
+              variant="secondary"
+              icon={mdiBriefcaseOutline}
+              label={t('jobs.open')}
+              onPress={() => navigation.navigate('Job', { id: job.id })}
+            />
             {open && (
               <View style={panel.heading}>
                 <Text role="heading" aria-level={2} variant="heading">

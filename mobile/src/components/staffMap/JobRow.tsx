@@ -2,10 +2,8 @@ import type { Job } from '@service-tracking/domain/jobs/schemas';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useClock } from '../../hooks/useClock';
-import { spacing } from '../../theme';
-import { Pill, Text, Touchable } from '../common';
-import { JobStatusPill } from '../jobStatus/JobStatusPill';
+import { Text, Touchable } from '../common';
+import { JobPills } from '../jobs/JobPills';
 import { JobGlyph } from './JobGlyph';
 import { usePanelStyles } from './panelStyles';
 import type { OnSelect } from './selection';
@@ -14,8 +12,6 @@ import { useScheduledText } from './useScheduledText';
 export function JobSummary({ job, whole }: { job: Job; whole?: boolean }): ReactElement {
   const { t } = useTranslation('map');
   const when = useScheduledText(job);
-  const notBegun = job.status === 'assigned' || job.status === 'en_route';
-  const overdue = useClock((now) => notBegun && now > Date.parse(job.scheduledAt));
   const lines = whole ? undefined : 1;
   return (
     <View style={styles.summary}>
@@ -30,10 +26,7 @@ export function JobSummary({ job, whole }: { job: Job; whole?: boolean }): React
         <Text variant="caption" tone="muted" numberOfLines={lines}>
           {t('jobs.whenAndWho', { when, who: job.assigneeName })}
         </Text>
-        <View style={styles.pills}>
-          <JobStatusPill status={job.status} />
-          {overdue && <Pill label={t('jobs.overdue')} accent="red" />}
-        </View>
+        <JobPills job={job} />
       </View>
     </View>
   );
@@ -55,5 +48,4 @@ export const JobRow = memo(function JobRow({ job, onSelect }: { job: Job; onSele
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', gap: 14 },
   texts: { flex: 1, gap: 1 },
-  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: spacing.xs },
 });

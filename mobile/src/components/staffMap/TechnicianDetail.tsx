@@ -1,5 +1,6 @@
 import { mdiCrosshairsGps, mdiMapMarkerPath } from '@mdi/js';
 import type { Job } from '@service-tracking/domain/jobs/schemas';
+import { isCoarse } from '@service-tracking/domain/pings/grading';
 import type { Technician } from '@service-tracking/domain/positions/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { ScrollView, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { useTechnician } from '../../hooks/usePositions';
 import { spacing, themedStyles } from '../../theme';
+import { NearbyAddress } from '../address/NearbyAddress';
 import { Banner, Button, Text } from '../common';
 import { JobRow } from './JobRow';
 import { PanelHeader } from './PanelHeader';
@@ -32,14 +34,16 @@ export function TechnicianDetail(props: Props): ReactElement | null {
   const styles = useStyles();
   const technician = useTechnician(staffId);
   if (!technician) return null;
-  const { health } = technician;
+  const { health, position } = technician;
 
   return (
     <>
       <PanelHeader title={t('technician.title')} onBack={props.onBack} />
       <ScrollView contentContainerStyle={panel.list}>
         <View style={panel.card}>
-          <TechnicianSummary technician={technician} />
+          <TechnicianSummary technician={technician}>
+            {position && !isCoarse(position) && <NearbyAddress key={staffId} fix={position} />}
+          </TechnicianSummary>
           <Facts technician={technician} />
         </View>
         <View style={styles.actions}>

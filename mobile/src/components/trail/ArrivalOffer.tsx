@@ -3,7 +3,8 @@ import { reachedJob } from '@service-tracking/domain/jobs/arrival';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useJobs, useUpdateJob } from '../../hooks/useJobs';
+import { useJobs } from '../../hooks/useJobs';
+import { useMoveJob, useShownJobs } from '../../hooks/useOutbox';
 import { useShiftStatus } from '../../location/shiftStatus';
 import { spacing } from '../../theme';
 import { errorText } from '../../utils/errorText';
@@ -13,15 +14,17 @@ import { Button, IconTile, Panel, showToast, Text } from '../common';
 export function ArrivalOffer(): ReactElement | null {
   const { t } = useTranslation('trail');
   const [declinedIds, setDeclinedIds] = useState<string[]>([]);
-  const jobs = useJobs('open').data?.filter(({ id }) => !declinedIds.includes(id)) ?? [];
+  const jobs = useShownJobs(useJobs('open').data ?? []).filter(
+    ({ id }) => !declinedIds.includes(id),
+  );
   const job = useShiftStatus(({ newestFix }) => newestFix && reachedJob(jobs, newestFix));
-  const update = useUpdateJob();
+  const move = useMoveJob();
   if (!job) return null;
 
   const { id, title, address } = job;
   const markOnSite = (): void =>
-    update.mutate(
-      { id, status: 'on_site' },
+    move.mutate(
+      { job, status: 'on_site' },
       {
         onSuccess: () => showToast(t('arrival.marked', { title })),
         onError: (error) => showToast(errorText(error), 'error'),
@@ -51,7 +54,7 @@ export function ArrivalOffer(): ReactElement | null {
         <Button
           compact
           label={t('arrival.accept')}
-          busy={update.isPending}
+          busy={move.isPending}
           onPress={markOnSite}
           style={styles.fill}
         />

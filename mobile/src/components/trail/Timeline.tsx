@@ -3,6 +3,7 @@ import type { Episode } from '@service-tracking/domain/trails/timeline';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAddressesNear } from '../../hooks/useAddress';
 import { useFormat } from '../../hooks/useFormat';
 import { layout, radius, spacing, themedStyles, useTheme } from '../../theme';
 import { Icon, Panel, Text, Touchable } from '../common';
@@ -21,30 +22,44 @@ interface Props {
 export function Timeline({ timeline, current, onSelect }: Props): ReactElement {
   const { t } = useTranslation('trail');
   const styles = useStyles();
+  const stops = timeline.filter((episode) => episode.kind === 'stop');
+  const addresses = useAddressesNear(stops.map(({ stop }) => stop));
+  const addressOf = new Map<Episode, string | undefined>(
+    stops.map((stop, index) => [stop, addresses[index]?.address]),
+  );
+  const credits = new Set(addresses.map((found) => found?.credit).filter(Boolean));
   return (
     <Panel flush role="group" aria-label={t('timeline.title')} style={styles.panel}>
       {timeline.map((episode, index) => (
         <Row
           key={episode.from}
           episode={episode}
+          address={addressOf.get(episode)}
           isFirst={index === 0}
           isLast={index === timeline.length - 1}
           isCurrent={episode === current}
           onSelect={onSelect}
         />
       ))}
+      {credits.size > 0 && (
+        <Text variant="caption" tone="muted" style={styles.credit}>
+          {[...credits].join(' · ')}
+        </Text>
+      )}
     </Panel>
   );
 }
 
 interface RowProps extends Pick<Props, 'onSelect'> {
   episode: Episode;
+  address: string | undefined;
   isFirst: boolean;
   isLast: boolean;
   isCurrent: boolean;
 }
 
-const Row = memo(function Row({ episode, isFirst, isLast, isCurrent, onSelect }: RowProps) {
+const Row = memo(function Row(props: RowProps) {
+  const { episode, address, isFirst, isLast, isCurrent, onSelect } = props;
   const styles = useStyles();
   const format = useFormat();
   const words = useTrailWords();
@@ -70,6 +85,11 @@ const Row = memo(function Row({ episode, isFirst, isLast, isCurrent, onSelect }:
         <Text variant={isStop ? 'strong' : 'label'} numberOfLines={2}>
           {words.title(episode)}
         </Text>
+        {!!address && (
+          <Text variant="caption" tone="muted" numberOfLines={2}>
+            {address}
+          </Text>
+        )}
         {isStop && (
           <Text variant="caption" tone="muted">
             {words.hours(episode)}
@@ -95,6 +115,7 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   rail: { width: STOP_BADGE_SIZE, alignSelf: 'stretch', alignItems: 'center', gap: 2 },
   thread: { flex: 1, width: 2, backgroundColor: colors.fieldBorder },
+  credit: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   hidden: { opacity: 0 },
   texts: { flex: 1, paddingVertical: spacing.sm },
 }));

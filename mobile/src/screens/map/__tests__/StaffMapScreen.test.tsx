@@ -21,6 +21,9 @@ import { StaffMapScreen } from '../StaffMapScreen';
 
 jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
 jest.mock('../../../api/accessToken', () => ({ getAccessToken: async () => 'token' }));
+jest.mock('../../../api/geo.api', () => ({
+  getAddressAt: async () => ({ address: '2 Mill Lane', credit: 'Town survey' }),
+}));
 jest.mock('../../../api/jobs.api');
 jest.mock('../../../api/positions.api');
 

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { openOperatorChannel } from './cli/operatorChannel';
 import { runCommand } from './cli/runCommand';
 import { OperatorError } from './operatorError';
 import { startServer } from './server';
@@ -11,9 +12,14 @@ async function serve(settings: Settings): Promise<void> {
   const stopRequested = once(stopping.signal, 'abort');
 
   const { url, services, close } = await startServer({ settings });
-  services.log.info({ url }, `Ready: open ${url}/app/`);
-  await stopRequested;
-  await close();
+  try {
+    const closeChannel = await openOperatorChannel(services);
+    services.log.info({ url }, `Ready: open ${url}/app/`);
+    await stopRequested;
+    await closeChannel();
+  } finally {
+    await close();
+  }
   services.log.info('Stopped');
 }
 

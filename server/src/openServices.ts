@@ -20,6 +20,7 @@ export async function openServices(
   settings: Settings,
   clock: Clock,
   log: Logger,
+  { checkKey = true } = {},
 ): Promise<OpenServices> {
   const secret = await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 })
     .then(() => loadSecretKey(settings))
@@ -33,7 +34,7 @@ export async function openServices(
   const connection = await openConnection(settings, log);
   const db = queryThrough(connection.pool);
   try {
-    await checkKeyMatches(db, keys, settings);
+    if (checkKey) await checkKeyMatches(db, keys, settings);
     return { services: { db, clock, settings, keys, log }, connection };
   } catch (error) {
     await connection.close();

@@ -10,8 +10,10 @@ export interface Terminal {
 /** Something that the operator runs. It throws an OperatorError to refuse. */
 export interface Command {
   name: string;
-  /** The names of its arguments, all of which are required. */
+  /** The names of its arguments, all of which are required. A `FILE` arrives as a full path. */
   parameters: string[];
   summary: string;
+  /** It also runs on a database that was made with another secret key. */
+  checksKeyItself?: true;
   run: (services: Services, args: string[], terminal: Terminal) => Promise<void>;
 }

@@ -1,4 +1,6 @@
+import { backupCommand, restoreCommand, restoreWithoutCodesCommand } from './backup';
 import type { Command } from './command';
+import { forgetUnlockCodesCommand } from './forgetUnlockCodes';
 import { importAddressesCommand } from './importAddresses';
 import { listShopsCommand } from './listShops';
 import { resetPasswordCommand } from './resetPassword';
@@ -9,4 +11,8 @@ export const commands: Command[] = [
   listShopsCommand,
   setPlanCommand,
   resetPasswordCommand,
+  backupCommand,
+  restoreCommand,
+  restoreWithoutCodesCommand,
+  forgetUnlockCodesCommand,
 ];

@@ -1,3 +1,4 @@
+import { resolve } from 'node:path';
 import { systemClock } from '../common/clock';
 import { createLog } from '../log';
 import { openServices } from '../openServices';
@@ -5,6 +6,7 @@ import { OperatorError } from '../operatorError';
 import { readSettings } from '../settings';
 import type { Command, Terminal } from './command';
 import { commands } from './commands';
+import { runInServer } from './operatorChannel';
 
 const terminal: Terminal = { print: console.log, progress: console.error };
 
@@ -13,17 +15,25 @@ const usageOf = ({ name, parameters }: Command): string => [name, ...parameters]
 function printHelp(): void {
   terminal.print('With no arguments, serves the API and the web app. Commands:');
   for (const command of commands)
-    terminal.print(`  ${usageOf(command).padEnd(26)}${command.summary}`);
+    terminal.print(`  ${usageOf(command).padEnd(28)}${command.summary}`);
 }
 
-export async function runCommand([name, ...args]: string[]): Promise<void> {
+export async function runCommand([name, ...typed]: string[]): Promise<void> {
   if (name === 'help' || name === '--help' || name === '-h') return printHelp();
   const command = commands.find((each) => each.name === name);
   if (!command) throw new OperatorError(`There is no command "${name}". Run "help" for a list.`);
-  if (args.length !== command.parameters.length)
+  if (typed.length !== command.parameters.length)
     throw new OperatorError(`Usage: ${usageOf(command)}`);
 
+  const args = typed.map((arg, at) => (command.parameters[at] === 'FILE' ? resolve(arg) : arg));
+  const settings = readSettings(process.env);
+  if (await runInServer(settings, { name: command.name, args }, terminal)) return;
+
+  // Unlike death by the signal itself, an exit lets a command remove its unfinished file.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit(1));
   const log = createLog('warn', process.stderr);
-  const { services, connection } = await openServices(readSettings(process.env), systemClock, log);
+  const { services, connection } = await openServices(settings, systemClock, log, {
+    checkKey: !command.checksKeyItself,
+  });
   await command.run(services, args, terminal).finally(() => connection.close());
 }

@@ -3,6 +3,7 @@ import { OperatorError } from '../../operatorError';
 import { onlyRow, type Db } from '../../persistence/database';
 import { installation } from '../../persistence/schema';
 import type { Settings } from '../../settings';
+import { clearAllUnlockCodes } from '../tickets/unlockCodes';
 import { secretKeyFile } from './secretKey';
 
 /** One key for each purpose, all derived from the one secret that the operator keeps. */
@@ -25,13 +26,29 @@ export function deriveKeys(secret: Buffer): Keys {
   };
 }
 
-/** Ties a new database to the key, and stops when the database belongs to another. */
-export async function checkKeyMatches(db: Db, keys: Keys, settings: Settings): Promise<void> {
+/** Says both ways on: with the right key, or with `command` and without the unlock codes. */
+export function anotherKey(what: string, settings: Settings, command: string): OperatorError {
+  const place = settings.SECRET_KEY ? 'SECRET_KEY' : `${secretKeyFile(settings)} or in SECRET_KEY`;
+  return new OperatorError(
+    `This ${what} was made with another secret key. Put that key in ${place}. ` +
+      `If it is lost, the command "${command}" goes on without the stored unlock codes.`,
+  );
+}
+
+/** A new database is tied to the first key that asks. */
+export async function isKeyOfDatabase(db: Db, keys: Keys): Promise<boolean> {
   await db.insert(installation).values({ keyFingerprint: keys.fingerprint }).onConflictDoNothing();
   const { keyFingerprint } = onlyRow(await db.select().from(installation));
-  if (keyFingerprint === keys.fingerprint) return;
+  return keyFingerprint === keys.fingerprint;
+}
 
-  throw new OperatorError(
-    `This database was made with another secret key. Put that key in ${secretKeyFile(settings)} or in SECRET_KEY.`,
-  );
+export async function checkKeyMatches(db: Db, keys: Keys, settings: Settings): Promise<void> {
+  if (!(await isKeyOfDatabase(db, keys)))
+    throw anotherKey('database', settings, 'forget-unlock-codes');
+}
+
+/** Ties the database to `keys`, and deletes the codes that only the old key opens. Counts them. */
+export async function adoptKey(tx: Db, keys: Keys): Promise<number> {
+  await tx.update(installation).set({ keyFingerprint: keys.fingerprint });
+  return clearAllUnlockCodes(tx);
 }

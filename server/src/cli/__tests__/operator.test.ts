@@ -1,0 +1,95 @@
+import { readFile, rm, stat } from 'node:fs/promises';
+import { join, relative } from 'node:path';
+import { beforeAll, expect, onTestFinished, test } from 'vitest';
+import { PASSWORD, TestClient, TestMember } from '../../__tests__/support/testClient';
+import { TestClock } from '../../__tests__/support/testClock';
+import { createEmbeddedDatabase, createTestDatabase } from '../../__tests__/support/testDatabase';
+import { buildProgram, runProgram } from '../../__tests__/support/testProgram';
+import { newShopRequest } from '../../__tests__/support/testServer';
+import { createTicket, ticketRequest } from '../../__tests__/support/testTickets';
+
+// Each test starts the program several times over.
+const SLOW = { timeout: 180_000 };
+const ACCOUNT = { email: 'owner@example.com', password: PASSWORD };
+
+beforeAll(buildProgram);
+
+async function freshSettings(create = createTestDatabase) {
+  const database = await create();
+  onTestFinished(database.remove);
+  return database.env;
+}
+
+async function serve(env, path = '/auth/sign-in') {
+  const program = runProgram(env);
+  const anyone = new TestClient(await program.ready(), new TestClock());
+  const session = await anyone.ok('POST', path, newShopRequest(ACCOUNT));
+  return { program, admin: new TestMember(anyone.url, anyone.clock, session) };
+}
+
+async function serveNewShop(env) {
+  const { program, admin } = await serve(env, '/auth/create-shop');
+  const { id } = await createTicket(admin, { unlockType: 'pin', unlockValue: '0012' });
+  return { program, admin, reveal: `/tickets/${id}/reveal` };
+}
+
+const run = (env, ...args: string[]) => runProgram(env, args).ended;
+const prints = (text: string) => ({ code: 0, stdout: expect.stringContaining(text), stderr: '' });
+const refuses = (cause: RegExp) => ({ code: 1, stdout: '', stderr: expect.stringMatching(cause) });
+
+test('commands work beside a running server, and its backup moves house', SLOW, async () => {
+  const env = await freshSettings(createEmbeddedDatabase);
+  const { admin, reveal } = await serveNewShop(env);
+  const { shopId } = admin.session.staff;
+  const file = join(env.DATA_DIR, 'shop.backup');
+
+  expect(await run(env, 'list-shops')).toEqual(prints(shopId));
+  expect(await run(env, 'reset-password', ACCOUNT.email)).toEqual(prints('It works once'));
+  expect(await run(env, 'set-plan', shopId, 'expired')).toEqual(prints('expired'));
+  expect((await admin.call('POST', '/tickets', ticketRequest())).status).toBe(402);
+  expect(await run(env, 'backup', relative('.', file))).toEqual(prints(`Wrote ${file}`));
+  expect(await run(env, 'restore', file)).toEqual(refuses(/already holds data/));
+
+  const target = await freshSettings();
+  expect(await run(target, 'restore', file)).toEqual(refuses(/another secret key/));
+  const SECRET_KEY = await readFile(join(env.DATA_DIR, 'secret.key'), 'utf8');
+  expect(await run({ ...target, SECRET_KEY }, 'restore', file)).toEqual(prints('tickets: 1'));
+  const moved = await serve({ ...target, SECRET_KEY });
+  expect((await moved.admin.ok('POST', reveal)).unlockValue).toBe('0012');
+});
+
+test(
+  'the channel takes only the token in the data folder, and no crash blocks it',
+  SLOW,
+  async () => {
+    const env = await freshSettings(createEmbeddedDatabase);
+    const { program, admin } = await serveNewShop(env);
+    const file = join(env.DATA_DIR, 'operator.json');
+    const { port, token } = JSON.parse(await readFile(file, 'utf8'));
+    const statusWith = (authorization: string) =>
+      fetch(`http://127.0.0.1:${port}`, {
+        method: 'POST',
+        headers: { authorization },
+        body: JSON.stringify({ name: 'list-shops', args: [] }),
+      }).then(({ status }) => status);
+
+    expect((await stat(file)).mode & 0o777).toBe(0o600);
+    expect(await Promise.all(['', '0'.repeat(64), token].map(statusWith))).toEqual([403, 403, 200]);
+
+    await program.stop('SIGKILL');
+    expect(await run(env, 'list-shops')).toEqual(prints(admin.session.staff.shopId));
+  },
+);
+
+test('with the key lost, the server says how to go on without the unlock codes', SLOW, async () => {
+  const env = await freshSettings();
+  const { program, reveal } = await serveNewShop(env);
+  expect(await run(env, 'forget-unlock-codes')).toEqual(refuses(/nothing was deleted/));
+  await program.stop('SIGTERM');
+  await rm(join(env.DATA_DIR, 'secret.key'));
+
+  expect(await run(env)).toEqual(refuses(/secret\.key.*forget-unlock-codes/));
+  expect(await run(env, 'forget-unlock-codes')).toEqual(prints('Unlock codes deleted: 1'));
+  const { admin } = await serve(env);
+  expect((await admin.call('POST', reveal)).body.code).toBe('no_unlock_code');
+});

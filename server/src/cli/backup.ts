@@ -1,0 +1,46 @@
+import type { RowCounts } from '../features/backup/format';
+import { restoreBackup } from '../features/backup/restoreBackup';
+import { writeBackup } from '../features/backup/writeBackup';
+import { secretKeyFile } from '../features/secrets/secretKey';
+import type { Command } from './command';
+
+function contents(counts: RowCounts): string {
+  const { shops = 0, tickets = 0 } = counts;
+  const rows = Object.values(counts).reduce((sum, count) => sum + count, 0);
+  return `shops: ${shops}, tickets: ${tickets}, rows in all: ${rows}`;
+}
+
+function restore(options: { allowAnotherKey: boolean }): Command['run'] {
+  return async (services, [file = ''], terminal) => {
+    const { createdAt, counts, codesDropped } = await restoreBackup(services, file, options);
+    terminal.print(`Restored the backup of ${createdAt} (${contents(counts)}).`);
+    if (options.allowAnotherKey) terminal.print(`Unlock codes left out: ${codesDropped}.`);
+  };
+}
+
+export const backupCommand: Command = {
+  name: 'backup',
+  parameters: ['FILE'],
+  summary: 'Write all data to a new file',
+  async run(services, [file = ''], terminal) {
+    const { settings } = services;
+    terminal.print(`Wrote ${file} (${contents(await writeBackup(services, file))}).`);
+    const key = settings.SECRET_KEY ? 'SECRET_KEY' : secretKeyFile(settings);
+    terminal.print(`Restoring it takes the secret key too. Keep a copy of ${key}.`);
+  },
+};
+
+export const restoreCommand: Command = {
+  name: 'restore',
+  parameters: ['FILE'],
+  summary: 'Load a backup into an empty database',
+  checksKeyItself: true,
+  run: restore({ allowAnotherKey: false }),
+};
+
+export const restoreWithoutCodesCommand: Command = {
+  ...restoreCommand,
+  name: 'restore-without-codes',
+  summary: 'Load a backup whose secret key is lost, leaving out its unlock codes',
+  run: restore({ allowAnotherKey: true }),
+};

@@ -1,0 +1,175 @@
+import { randomUUID } from 'node:crypto';
+import { readdir, readFile, stat, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { gunzipSync, gzipSync } from 'node:zlib';
+import { eq } from 'drizzle-orm';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { TestClock } from '../../../__tests__/support/testClock';
+import { createEmbeddedDatabase } from '../../../__tests__/support/testDatabase';
+import { serverForFile } from '../../../__tests__/support/testServer';
+import { advanceTicket, createTicket } from '../../../__tests__/support/testTickets';
+import { createLog } from '../../../log';
+import { openServices } from '../../../openServices';
+import { readMigrations } from '../../../persistence/readMigrations';
+import { addressRegions, notifications } from '../../../persistence/schema';
+import { readSettings } from '../../../settings';
+import { storeRegion } from '../../addresses/storeRegion';
+import { verifyBackup } from '../readBackup';
+import { restoreBackup } from '../restoreBackup';
+import { readSnapshot } from '../snapshot';
+import { TABLES } from '../tables';
+import { writeBackup } from '../writeBackup';
+import { dump, fileOf, KEY, OTHER_KEY, scratchFolder, serverForTest } from './support';
+
+const clock = new TestClock().set(Date.now());
+const source = await serverForFile({ env: { SECRET_KEY: KEY }, clock });
+const { admin, technician } = await source.createTeam();
+const ticket = await createTicket(admin, {
+  fault: 'Line\nbreaks\u2028of "every"\r\nkind, \\N, \t and 🔧',
+  accessories: ['NULL', '{a,"b"}'],
+  estimate: '12,5',
+  unlockType: 'pin',
+  unlockValue: '0012',
+});
+await advanceTicket(admin, ticket.id, 'diagnosing');
+await admin.createJob(technician, { ticketId: ticket.id, lat: 0.1 + 0.2 });
+await technician.sendPings((await technician.startShift()).id, [{ accuracyM: null }]);
+const places = Array.from({ length: 2500 }, (_, at) => ({ lat: 41, lng: at / 1e4, street: 'Way' }));
+await storeRegion(source.services.db, { name: 'Town', credit: '', places });
+await vi.waitUntil(
+  async () => !(await source.services.db.$count(notifications, eq(notifications.state, 'queued'))),
+  { timeout: 30_000 },
+);
+
+const file = join(source.env.DATA_DIR, 'shop.backup');
+await writeBackup(source.services, file);
+const original = await dump(source.services);
+const header = await verifyBackup(file);
+
+test('no table is forgotten', () => {
+  expect(TABLES.toSorted()).toEqual(Object.keys(original).toSorted());
+});
+
+test('a backup comes back row for row, by way of the embedded database, and work goes on', async () => {
+  const embedded = await createEmbeddedDatabase();
+  onTestFinished(embedded.remove);
+  const settings = readSettings({ ...embedded.env, SECRET_KEY: KEY });
+  const { services, connection } = await openServices(settings, clock, createLog('warn'));
+  const second = join(await scratchFolder(), 'second.backup');
+  await restoreBackup(services, file)
+    .then(() => writeBackup(services, second))
+    .finally(connection.close);
+
+  const target = await serverForTest({}, clock);
+  await restoreBackup(target.services, second);
+  expect(await dump(target.services)).toEqual(original);
+
+  const clerk = admin.through(target.url);
+  expect((await clerk.ok('POST', `/tickets/${ticket.id}/reveal`)).unlockValue).toBe('0012');
+  const { statusChanges } = await advanceTicket(clerk, ticket.id, 'awaiting_approval');
+  expect(statusChanges.map(({ to }) => to)).toEqual(['diagnosing', 'awaiting_approval']);
+  const region = target.services.db.insert(addressRegions).values({ name: 'Next', credit: '' });
+  expect(await region.returning()).toMatchObject([{ id: 2 }]);
+  await expect(
+    target.services.db.$client.query(`update tickets set customer_id = $1`, [randomUUID()]),
+  ).rejects.toThrow(/foreign key/);
+});
+
+test('a snapshot is of one moment, while the shop goes on working between its batches', async () => {
+  const server = await serverForTest();
+  const clerk = await server.createShop();
+  await createTicket(clerk);
+
+  const counts = {};
+  let line = 10;
+  for await (const { table, rows } of readSnapshot(server.services.db.$client)) {
+    counts[table] = rows.length;
+    await createTicket(clerk, { customer: { name: 'Late', phone: `0532 111 22 ${line++}` } });
+  }
+  expect(counts).toMatchObject({ customers: 1, tickets: 1, notifications: 2 });
+});
+
+test('a backup from before later migrations is carried through them', async () => {
+  const region = { table: 'address_regions', columns: ['id', 'name', 'credit'] };
+  const migrations = readMigrations();
+  const then = migrations.find(({ sql }) => sql.join().includes('"address_regions"'));
+  const old = await fileOf([
+    { ...header, migration: then.folderMillis },
+    { ...region, rows: [['7', 'Old town', '']] },
+  ]);
+  const target = await serverForTest();
+
+  await restoreBackup(target.services, old);
+  expect((await dump(target.services)).address_regions).toEqual(['(7,"Old town","")']);
+  await createTicket(await target.createShop());
+});
+
+describe('writing', () => {
+  test('makes a private file, and never replaces one', async () => {
+    const before = await readFile(file);
+    expect((await stat(file)).mode & 0o777).toBe(0o600);
+    await expect(writeBackup(source.services, file)).rejects.toThrow(/already exists/);
+    expect(await readFile(file)).toEqual(before);
+  });
+
+  test('leaves nothing behind when it fails', async () => {
+    const folder = await scratchFolder();
+    const { services } = await serverForTest();
+    await services.db.$client.query('alter table reveals rename to elsewhere');
+
+    for (const name of ['a.backup', 'no/such/folder'])
+      await expect(writeBackup(services, join(folder, name))).rejects.toThrow(/No backup was made/);
+    expect(await readdir(folder)).toEqual([]);
+    await services.db.$client.query('alter table elsewhere rename to reveals');
+    await writeBackup(services, join(folder, 'a.backup'));
+  });
+});
+
+const empty = await serverForFile({ env: { SECRET_KEY: KEY } });
+
+describe('restore changes nothing when it refuses', () => {
+  async function expectRefusal({ services }, backup: string, cause: RegExp) {
+    const before = await dump(services);
+    await expect(restoreBackup(services, backup)).rejects.toThrow(cause);
+    expect(await dump(services)).toEqual(before);
+  }
+  const edited = (edit) => (bytes) => gzipSync(edit(gunzipSync(bytes).toString()));
+
+  test.each([
+    ['empty', () => ''],
+    ['not gzip', () => 'Dear diary'],
+    ['cut short', (bytes) => bytes.subarray(0, -9)],
+    ['changed in one bit', (bytes) => bytes.map((byte, at) => (at === 2000 ? byte ^ 1 : byte))],
+    ['edited and packed again', edited((text) => text.replace('12.50', '92.50'))],
+    ['short of a batch', edited((text) => text.split('\n').toSpliced(2, 1).join('\n'))],
+    ['short of its checksum', edited((text) => text.replace(/{"sha256.*\n$/, ''))],
+  ])('a file that is %s', async (_, damage) => {
+    const damaged = join(await scratchFolder(), 'damaged.backup');
+    await writeFile(damaged, damage(await readFile(file)));
+    await expectRefusal(empty, damaged, /is damaged/);
+  });
+
+  test('a missing file', () => expectRefusal(empty, `${file}.not`, /Cannot read.*ENOENT/));
+
+  test.each([{ version: 2 }, { migration: header.migration + 1 }])('a later %o', async (later) => {
+    await expectRefusal(empty, await fileOf([{ ...header, ...later }]), /later release/);
+  });
+
+  test('rows that turn out not to fit together', async () => {
+    const orphan = { table: 'technician_locks', rows: [[randomUUID(), '0', '0', '0']] };
+    const columns = ['staff_id', 'revision', 'minute', 'uploads'];
+    await expectRefusal(empty, await fileOf([header, { ...orphan, columns }]), /foreign key/);
+  });
+
+  test('a database that holds data', () => expectRefusal(source, file, /already holds data/));
+
+  test('another key, until it is told to leave the unlock codes out', async () => {
+    const target = await serverForTest({ SECRET_KEY: OTHER_KEY });
+    await expectRefusal(target, file, /another secret key.*SECRET_KEY.*restore-without-codes/);
+
+    const restored = await restoreBackup(target.services, file, { allowAnotherKey: true });
+    expect(restored).toMatchObject({ codesDropped: 1, counts: { tickets: 1 } });
+    const { installation } = await dump(target.services);
+    expect(installation).toEqual([expect.stringContaining(target.services.keys.fingerprint)]);
+  });
+});

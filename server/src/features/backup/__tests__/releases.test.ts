@@ -1,0 +1,57 @@
+import { readdirSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { TICKET_STATUSES } from '@service-tracking/domain/tickets/status';
+import { expect, test } from 'vitest';
+import { version } from '../../../../../package.json';
+import { TestMember } from '../../../__tests__/support/testClient';
+import { TestClock } from '../../../__tests__/support/testClock';
+import { readBatches, verifyBackup } from '../readBackup';
+import { restoreBackup } from '../restoreBackup';
+import { readSnapshot } from '../snapshot';
+import { serverForTest } from './support';
+
+const FOLDER = fileURLToPath(new URL('./releases/', import.meta.url));
+const backups = readdirSync(FOLDER);
+
+/** The server sends what was queued, so these may have moved on by the time they are compared. */
+const MESSAGE_PROGRESS = ['state', 'stand_in', 'attempts', 'next_attempt_at'];
+
+/** Each table's rows, cut down to the columns given. Times are compared as instants. */
+async function rowsOf(batches, columnsOf = {}) {
+  const tables = {};
+  const plain = (value) => (/^\d{4}-\d\d-\d\d \d\d:/.test(value) ? Date.parse(value) : value);
+  for await (const { table, columns, rows } of batches) {
+    const kept = (columnsOf[table] ??= columns.filter(
+      (name) => table !== 'notifications' || !MESSAGE_PROGRESS.includes(name),
+    ));
+    const cut = (row) => JSON.stringify(kept.map((name) => plain(row[columns.indexOf(name)])));
+    tables[table] = [...(tables[table] ?? []), ...rows.map(cut)].toSorted();
+  }
+  return tables;
+}
+
+test('this release has left a backup for later ones', () => {
+  expect(backups).toContain(`${version}.backup`);
+});
+
+test.each(backups)('%s is restored whole, and its shop works', async (name) => {
+  const file = FOLDER + name;
+  const clock = new TestClock().set((await verifyBackup(file)).createdAt);
+  const server = await serverForTest({}, clock);
+  await restoreBackup(server.services, file);
+
+  const columns = {};
+  const { throttles, ...stored } = await rowsOf(readBatches(file), columns);
+  expect(await rowsOf(readSnapshot(server.services.db.$client), columns)).toMatchObject(stored);
+
+  const account = { email: 'admin@example.com', password: 'wrenmouth' };
+  const session = await server.anyone.ok('POST', '/auth/sign-in', account);
+  const admin = new TestMember(server.url, clock, session);
+  const { items } = await admin.ok('GET', '/tickets');
+  expect(items.map(({ status }) => status).toSorted()).toEqual(TICKET_STATUSES.toSorted());
+  const [phone] = (await admin.ok('GET', '/tickets?q=joao')).items;
+  expect((await admin.ok('POST', `/tickets/${phone.id}/reveal`)).unlockValue).toBe('1478963');
+  const { technicians } = await admin.ok('GET', '/staff/positions');
+  const { shift } = technicians.find((technician) => technician.shift);
+  expect((await admin.ok('GET', `/shifts/${shift.id}/trail`)).distanceM).toBeGreaterThan(1000);
+});

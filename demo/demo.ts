@@ -10,6 +10,7 @@ import { replay, scheduleReplay } from './replay';
 import { seedAddresses } from './seed/addresses';
 import { MORNING_MS, seedCrew } from './seed/crew';
 import { openShop, type Shop } from './seed/shop';
+import { seedTickets, trackingNoToTry } from './seed/tickets';
 import { Timeline } from './timeline';
 import { generateTown } from './town/town';
 
@@ -27,6 +28,7 @@ export interface DemoOptions {
 export interface Demo {
   url: string;
   shop: Shop;
+  trackingNo: string | undefined;
   close: () => Promise<void>;
 }
 
@@ -52,6 +54,7 @@ export async function startDemo({ env, folder, recording, say }: DemoOptions): P
     if (town) {
       await seedAddresses(server.services.db, town);
       await seedCrew(shop, town, timeline);
+      seedTickets(shop, town, timeline);
     }
     if (recording) {
       const phone = new Phone(await shop.hireDriver('Robin Replay'));
@@ -61,6 +64,7 @@ export async function startDemo({ env, folder, recording, say }: DemoOptions): P
       );
     }
     await timeline.catchUp();
+    const trackingNo = await trackingNoToTry(shop);
 
     const stopping = new AbortController();
     const playing = timeline.play(stopping.signal, ({ message }) =>
@@ -71,7 +75,7 @@ export async function startDemo({ env, folder, recording, say }: DemoOptions): P
       await playing;
       await server.close();
     };
-    return { url: server.url, shop, close };
+    return { url: server.url, shop, trackingNo, close };
   } catch (error) {
     await server.close();
     throw error;

@@ -18,7 +18,7 @@ function replayFile(): string | undefined {
   }
 }
 
-function welcome({ url, shop }: Demo): string {
+function welcome({ url, shop, trackingNo }: Demo): string {
   const { name, timeZone } = shop.staff.admin.session.shop;
   const time = new Date().toLocaleTimeString('en-GB', { timeZone, timeStyle: 'short' });
   return [
@@ -28,6 +28,7 @@ function welcome({ url, shop }: Demo): string {
     ...ROLES.map((role) => `  ${role.padEnd(12)}${emailOf(role).padEnd(25)}password: ${PASSWORD}`),
     '',
     `Sign in as the admin and open Map. The shop's clock reads ${time} (${timeZone}).`,
+    ...(trackingNo ? [`As a customer, with no sign-in, track the device ${trackingNo}.`] : []),
     'Press Ctrl+C to stop. Nothing is kept.',
   ].join('\n');
 }

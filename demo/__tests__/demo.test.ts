@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { HOUR, MINUTE } from '@service-tracking/domain/common/time';
 import { distanceM } from '@service-tracking/domain/geo/distance';
 import { JOB_STATUSES } from '@service-tracking/domain/jobs/schemas';
+import { TICKET_STATUSES } from '@service-tracking/domain/tickets/status';
 import { presenceOf, silenceOf } from '@service-tracking/domain/positions/presence';
 import { PMTiles } from 'pmtiles';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
@@ -61,6 +62,15 @@ describe('the demo, started where real data is configured', () => {
       const found = await admin.call('GET', `/geo/reverse?lat=${lat}&lng=${lng}`);
       expect(found).toEqual({ lat, lng, address, credit: '' });
     }
+  });
+
+  it('has a ticket in every status, one for the technician, and a number to track', async () => {
+    const { items } = await admin.call('GET', '/tickets');
+    expect(items.map(({ status }) => status).toSorted()).toEqual(TICKET_STATUSES.toSorted());
+    const technician = await demo.signIn('technician');
+    expect((await technician.call('GET', '/tickets')).items).toHaveLength(1);
+    const [, trackingNo] = /track the device (\w+)/.exec(demo.output());
+    expect((await admin.call('GET', `/public/track/${trackingNo}`)).workEntries).toHaveLength(2);
   });
 
   it('has a morning of history, with stops at the jobs', async () => {

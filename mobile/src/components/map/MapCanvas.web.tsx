@@ -10,6 +10,7 @@ import { CAMERA_MOVE_MS, NO_PADDING } from './constants';
 import { MapFootnote, MapMissing } from './MapNotices';
 import type { MapCanvasProps } from './types';
 import { useCameraCommands, type CameraDriver } from './useCameraCommands';
+import { BasemapCredit } from './web/BasemapCredit';
 import { LiveMapContext, ZOOM_SHIFT, toLngLat } from './web/liveMap';
 import './web/map.css';
 import { useMapEngine } from './web/useMapEngine';
@@ -79,9 +80,8 @@ export function MapCanvas({
     >
       <div ref={container} />
       {live && <LiveMapContext value={live}>{children}</LiveMapContext>}
-      {live && basemapUrl !== undefined && (
-        <MapFootnote text={t(basemapUrl ? 'credit' : 'noBasemap')} padding={padding} />
-      )}
+      {live && !!basemapUrl && <BasemapCredit basemapUrl={basemapUrl} padding={padding} />}
+      {live && basemapUrl === null && <MapFootnote text={t('noBasemap')} padding={padding} />}
       {fault && !live && <MapMissing reason={fault} padding={padding} />}
     </View>
   );

@@ -1,7 +1,7 @@
 /** Everything that imports MapLibre itself lies behind this file, which is loaded on demand. */
 import type { Camera } from '@service-tracking/domain/geo/bounds';
 import { Map as MapLibreMap, Marker, addProtocol, setWorkerUrl } from 'maplibre-gl';
-import { Protocol } from 'pmtiles';
+import { PMTiles, Protocol } from 'pmtiles';
 import { MAX_ZOOM, MIN_ZOOM } from '../constants';
 import type { MapPadding } from '../types';
 import { baseStyle, type BaseLook } from './baseStyle';
@@ -51,4 +51,12 @@ export async function paintBase(
     sources: { ...style.sources, ...Object.fromEntries(overlays) },
     layers: [...style.layers, ...layers.filter(({ id }) => id.startsWith(OVERLAY))],
   });
+}
+
+/** Whom the base map's file credits, as plain text. Empty if it names nobody. */
+export async function readCredit(basemapUrl: string): Promise<string> {
+  const { attribution = '' } = (await new PMTiles(basemapUrl).getMetadata()) as {
+    attribution?: string;
+  };
+  return new DOMParser().parseFromString(attribution, 'text/html').body.textContent.trim();
 }

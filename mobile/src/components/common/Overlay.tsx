@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, themedStyles } from '../../theme';
+import { overlayFade } from './overlayFade';
 import { ToastHost } from './Toast';
 
 interface Props {
@@ -24,12 +25,12 @@ export function Overlay({ visible, label, align, onClose, children }: Props): Re
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={overlayFade.animationType}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.scrim, { justifyContent: align, paddingTop }]}
+        style={[styles.scrim, overlayFade.style, { justifyContent: align, paddingTop }]}
       >
         <View
           style={StyleSheet.absoluteFill}

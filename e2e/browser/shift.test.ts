@@ -34,7 +34,7 @@ async function openAtTheShop(options = {}) {
   const row = () => admin.rowOf(technician);
   const expectSeenAt = ({ latitude }) =>
     expect.poll(async () => (await row()).position?.lat, PATIENT).toBe(latitude);
-  return { page, technician, row, expectSeenAt };
+  return { page, admin, technician, row, expectSeenAt };
 }
 
 test('acceptance check 9: with location denied, On shift shows an explanation and sends no pings', async () => {
@@ -162,3 +162,31 @@ test.each(LOOKS)(
     await screenshot(page, `shift-panel-${name}`);
   },
 );
+
+test('after a role change, sharing stops and a notice says why until it is closed', async () => {
+  const { page, admin, technician, expectSeenAt } = await openAtTheShop();
+  await goOnShift(page);
+  await expectSeenAt(SHOP_DOOR);
+  await admin.ok('PATCH', `/staff/${technician.id}`, { role: 'counter' });
+
+  await page.reload();
+  const notice = page.getByRole('status').filter({ hasText: 'An admin changed your role' });
+  await toggle(page).waitFor({ state: 'detached' });
+  await notice.waitFor();
+  expect(await banner(page).count()).toBe(0);
+  await screenshot(page, 'shift-role-changed');
+
+  await notice.getByRole('button', { name: 'Close' }).click();
+  await notice.waitFor({ state: 'detached' });
+});
+
+test('a sheet is a dialog that Escape closes from the start of its fade', async () => {
+  const { page } = await openAtTheShop();
+  await page.addStyleTag({ content: '* { animation-play-state: paused !important }' });
+  await toggle(page).click();
+  const sheet = page.getByRole('dialog', { name: 'Share your location on shift' });
+  await sheet.waitFor({ state: 'attached' });
+  await page.keyboard.press('Escape');
+  await page.locator('[aria-modal]').waitFor({ state: 'detached' });
+  expect(await toggle(page, false).count()).toBe(1);
+});

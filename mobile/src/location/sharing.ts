@@ -66,6 +66,15 @@ class Sharing {
     return this.respondAtOnce(restoreSession());
   }
 
+  /** The user has read why the last shift stopped. */
+  acknowledgeStop(): Promise<void> {
+    return this.respond(() =>
+      this.ledger.update((state) => {
+        state.lastStop = null;
+      }),
+    );
+  }
+
   /** Time has passed. */
   check(): Promise<void> {
     return this.respond(async () => {

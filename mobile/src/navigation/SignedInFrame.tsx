@@ -6,6 +6,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { PlanPrompt } from '../components/billing/PlanPrompt';
 import { Banner } from '../components/common';
 import { NotSynced } from '../components/outbox/NotSynced';
+import { RoleChangeNotice } from '../components/shift/RoleChangeNotice';
 import { SharingBanner } from '../components/shift/SharingBanner';
 import { useIdentityRefresh } from '../hooks/useIdentityRefresh';
 import { useIsOnline } from '../hooks/useIsOnline';
@@ -35,6 +36,7 @@ export function SignedInFrame({ children }: { children: ReactNode }): ReactEleme
         onLayout={({ nativeEvent }) => setHasBanner(nativeEvent.layout.height > 0)}
       >
         <SharingBanner />
+        <RoleChangeNotice />
         <NotSynced />
         {!online && (
           <Banner strip accent="amber" icon={mdiCloudOffOutline} message={t('offline')} />

@@ -1,0 +1,259 @@
+import { HOUR } from '@service-tracking/domain/common/time';
+import type { Page } from 'playwright-core';
+import { expect, test } from 'vitest';
+import { PLACE } from '../../server/src/__tests__/support/testClient';
+import {
+  advanceTicket,
+  createTicket,
+  CUSTOMER,
+} from '../../server/src/__tests__/support/testTickets';
+import { storeRegion } from '../../server/src/features/addresses/storeRegion';
+import { expectAccessible, LOOKS, openApp, screenshot, serverForFile } from './support';
+
+const server = await serverForFile();
+const house = (lng: number, houseNumber: string) => ({
+  lat: PLACE.lat,
+  lng,
+  street: 'Mill Lane',
+  houseNumber,
+  postcode: null,
+  town: 'Easton',
+  country: 'GB',
+});
+await storeRegion(server.services.db, {
+  name: 'Easton',
+  credit: 'Easton survey',
+  places: [house(PLACE.lng, '1'), house(PLACE.lng + 0.002, '31')],
+});
+
+const SOON = { timeout: 30_000 };
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).last();
+const field = (page: Page, name: string) => page.getByLabel(name, { exact: true }).last();
+const summary = (page: Page) => page.getByTestId('job-summary');
+
+async function chooseTechnician(page: Page, name = 'A technician') {
+  await button(page, /^Technician:/).click();
+  await page.getByRole('dialog').getByRole('button', { name }).click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+}
+
+async function finish(page: Page) {
+  await button(page, 'Mark Done').click();
+  await button(page, 'Finish job').click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+}
+
+test('from creating a job on the picker to the technician finishing it offline', async () => {
+  const { counter, technician } = await server.createTeam();
+  const van = await openApp(server, { as: technician });
+  await van.getByText('No open jobs').waitFor();
+
+  const desk = await openApp(server, { as: counter, path: 'jobs' });
+  await button(desk, 'New job').click();
+  await field(desk, 'Title').fill('Boiler repair');
+  await field(desk, 'Customer phone (optional)').fill(CUSTOMER.phone);
+  await field(desk, 'Customer name').fill(CUSTOMER.name);
+  await field(desk, 'Address').fill('41.01, 28.98');
+  await expect.poll(() => field(desk, 'Address').inputValue(), SOON).toMatch(/^1 Mill Lane/);
+
+  await button(desk, 'Pick on the map').click();
+  await desk.getByTestId('pin-point').getByText('41.01, 28.98 · Easton survey').waitFor();
+  await desk.locator('canvas').waitFor();
+  await desk.mouse.move(250, 300);
+  await desk.mouse.down();
+  await desk.mouse.move(157, 300, { steps: 10 });
+  // A map that is let go while it moves glides on.
+  await desk.waitForTimeout(300);
+  await desk.mouse.up();
+  await expect.poll(() => field(desk, 'Address').inputValue(), SOON).toMatch(/^31 Mill Lane/);
+  await button(desk, 'Confirm').click();
+  await chooseTechnician(desk);
+  // The browser is in London, and the shop three hours ahead in winter.
+  await field(desk, 'Scheduled time').fill('2031-01-15T09:30');
+  await button(desk, 'Save job').click();
+  await summary(desk).getByText('Easton survey').waitFor();
+
+  const [job] = (await counter.ok('GET', '/jobs')).items;
+  expect(job).toMatchObject({
+    address: expect.stringMatching(/^31 Mill Lane/),
+    lat: expect.closeTo(41.01, 4),
+    lng: expect.closeTo(28.982, 3),
+    scheduledAt: '2031-01-15T06:30:00.000Z',
+    customerName: CUSTOMER.name,
+  });
+
+  await van.getByTestId(`job-${job.id}`).waitFor();
+  await van.context().setOffline(true);
+  await van.getByText('Offline. Showing what was last saved.').waitFor();
+  await van.getByTestId(`job-${job.id}`).click();
+  await button(van, 'Mark En route').click();
+  await summary(van).getByText('En route').waitFor();
+  await finish(van);
+  await summary(van).getByText('Pending').waitFor();
+  await screenshot(van, 'job-pending');
+  expect((await counter.ok('GET', `/jobs/${job.id}`)).status).toBe('assigned');
+
+  await van.context().setOffline(false);
+  await summary(desk).getByText('Done').waitFor();
+  await summary(van).getByText('Pending').waitFor({ state: 'detached' });
+  const { movedAt } = await counter.ok('GET', `/jobs/${job.id}`);
+  expect(Object.keys(movedAt)).toEqual(['assigned', 'en_route', 'done']);
+});
+
+test('a reassigned job is refused, shows under Not synced, and holds nothing up', async () => {
+  const { admin, technician } = await server.createTeam();
+  const taken = await admin.createJob(technician, { title: 'Taken away' });
+  const kept = await admin.createJob(technician, { title: 'Still mine' });
+  const page = await openApp(server, { as: technician });
+  await page.route('**/jobs/*', (route) =>
+    route.request().method() === 'PATCH' ? route.abort() : route.fallback(),
+  );
+  for (const { id } of [taken, kept]) {
+    await page.getByTestId(`job-${id}`).click();
+    await button(page, 'Mark On site').click();
+    await summary(page).getByText('Pending').waitFor();
+    await button(page, 'Back').click();
+  }
+  const colleague = await admin.addStaff('technician');
+  await admin.ok('PATCH', `/jobs/${taken.id}`, { assigneeId: colleague.id });
+
+  await page.unroute('**/jobs/*');
+  await page.reload();
+  await expect
+    .poll(() => admin.ok('GET', `/jobs/${kept.id}`), SOON)
+    .toHaveProperty('status', 'on_site');
+  await button(page, 'Review').click();
+  const list = page.getByRole('dialog', { name: 'Not synced' });
+  await list.getByText('Taken away').waitFor();
+  await list.getByText('has been given to someone else').waitFor();
+  await expectAccessible(page);
+  await screenshot(page, 'not-synced');
+  await button(page, 'Discard').click();
+  await page.getByText('1 change not synced').waitFor({ state: 'detached' });
+  expect((await admin.ok('GET', `/jobs/${taken.id}`)).status).toBe('assigned');
+});
+
+test('a work entry whose reply is lost is not doubled; one for a delivered ticket is kept', async () => {
+  const { admin, technician } = await server.createTeam();
+  const ticket = await createTicket(admin);
+  const job = await admin.createJob(technician, { ticketId: ticket.id });
+  const page = await openApp(server, { as: technician, path: `jobs/${job.id}` });
+  await button(page, `Ticket ${ticket.trackingNo}`).click();
+  await page.route('**/work', async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  const entries = async () => (await admin.ok('GET', `/tickets/${ticket.id}`)).workEntries;
+  for (const text of ['Opened it', 'Replaced the pump']) {
+    await button(page, 'Add work entry').click();
+    await field(page, 'Work done').fill(text);
+    await button(page, 'Save').click();
+    await page.getByRole('dialog').waitFor({ state: 'detached' });
+  }
+  await expect.poll(entries, SOON).toHaveLength(1);
+  await advanceTicket(admin, ticket.id, 'delivered');
+
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.reload();
+  await page.getByText('1 change not synced').waitFor();
+  await button(page, 'Review').click();
+  await page.getByRole('dialog').getByText('Replaced the pump').waitFor();
+  expect(await entries()).toMatchObject([{ text: 'Opened it' }]);
+});
+
+test("acceptance check 11: Navigate goes to the job's coordinates, in a German locale", async () => {
+  const { admin, technician } = await server.createTeam();
+  const { id } = await admin.createJob(technician, { title: 'A&B #2', lat: -33.86, lng: 151.21 });
+  const page = await openApp(server, {
+    as: technician,
+    path: `jobs/${id}`,
+    locale: 'de-DE',
+    permissions: ['clipboard-read', 'clipboard-write'],
+    prepare: (page) => page.addInitScript('window.open = (link) => void (window.opened = link)'),
+  });
+  await button(page, 'Navigate').click();
+  expect(await page.evaluate('opened')).toBe('geo:-33.86,151.21?q=-33.86,151.21(A%26B%20%232)');
+  await button(page, 'Copy address').click();
+  await page.getByText('Address copied').waitFor();
+  expect(await page.evaluate('navigator.clipboard.readText()')).toBe('1 Mill Lane');
+});
+
+test("a job from a ticket takes its customer, and is offered the customer's saved place", async () => {
+  const { admin, technician } = await server.createTeam();
+  const ticket = await createTicket(admin);
+  await admin.createJob(technician, { customerId: ticket.customerId, address: 'The Old Mill' });
+  const page = await openApp(server, { as: admin, path: `job-form?ticketId=${ticket.id}` });
+  await page.getByTestId('matched-customer').getByText(CUSTOMER.name).waitFor();
+  await button(page, 'Save job').click();
+  await page.getByText('Pick the place on the map, or paste its coordinates').waitFor();
+  await screenshot(page, 'job-form-errors');
+
+  await button(page, /saved address/).click();
+  await chooseTechnician(page);
+  await button(page, 'Save job').click();
+  await summary(page).getByText('The Old Mill').waitFor();
+  const { jobs } = await admin.ok('GET', `/tickets/${ticket.id}`);
+  expect(await admin.ok('GET', `/jobs/${jobs[0].id}`)).toMatchObject({
+    ...PLACE,
+    title: 'Fairphone 5',
+    customerId: ticket.customerId,
+  });
+});
+
+test("a removed technician's job is flagged, reassigned, linked to a ticket and cancelled", async () => {
+  const { admin, counter, technician } = await server.createTeam();
+  const ticket = await createTicket(admin);
+  const { id } = await admin.createJob(technician);
+  await admin.addStaff('technician', 'Ben Okafor');
+  await admin.ok('DELETE', `/staff/${technician.id}`);
+  const page = await openApp(server, { as: counter, path: 'jobs' });
+  await page.getByText('Needs reassigning').click();
+  await button(page, 'Reassign').click();
+  await chooseTechnician(page, 'Ben Okafor');
+  await button(page, /^Linked ticket/).click();
+  await button(page, new RegExp(ticket.trackingNo)).click();
+  await admin.ok('PATCH', `/jobs/${id}`, { title: 'Renamed meanwhile' });
+  await button(page, 'Save job').click();
+
+  await button(page, 'Cancel job').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Cancel job' }).click();
+  await expect
+    .poll(() => admin.ok('GET', `/jobs/${id}`), SOON)
+    .toMatchObject({
+      status: 'cancelled',
+      title: 'Renamed meanwhile',
+      assigneeName: 'Ben Okafor',
+      ticketId: ticket.id,
+      customerId: ticket.customerId,
+    });
+  await button(page, 'Back').click();
+  await button(page, 'Finished').click();
+  await page.getByTestId(`job-${id}`).getByText('Cancelled').waitFor();
+});
+
+test.each(LOOKS)('the jobs screens are accessible as $name', async ({ name, ...look }) => {
+  const { admin, counter, technician } = await server.createTeam();
+  const { id: ticketId, customerId } = await createTicket(admin);
+  const title = 'Washing machine will not drain, and trips the fuse on its spin cycle';
+  const address = '1 Mill Lane, Easton, United Kingdom';
+  const { id } = await admin.createJob(technician, { title, address, ticketId, customerId });
+  await admin.createJob(technician, { scheduledAt: server.clock.iso(26 * HOUR) });
+  const page = await openApp(server, { as: counter, path: 'jobs', ...look });
+  const inspect = async (screen: string) => {
+    await expectAccessible(page);
+    await screenshot(page, `${screen}-${name}`);
+  };
+
+  await page.getByTestId(`job-${id}`).waitFor();
+  await inspect('jobs');
+  await page.getByTestId(`job-${id}`).click();
+  await summary(page).waitFor();
+  await inspect('job');
+  await button(page, 'Edit job').click();
+  await page.getByTestId('matched-customer').waitFor();
+  await inspect('job-form');
+  await button(page, 'Pick on the map').click();
+  await page.locator('canvas').waitFor();
+  await inspect('address-picker');
+});

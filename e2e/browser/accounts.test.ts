@@ -2,15 +2,9 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { expectAccessible, LOOKS, openApp, PASSWORD, screenshot, serverForFile } from './support';
+import { errorOf, field, fill, press } from './support/forms';
 
 const server = await serverForFile();
-
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).click();
-
-async function fill(page: Page, values: Record<string, string>) {
-  for (const [name, value] of Object.entries(values)) await field(page, name).fill(value);
-}
 
 const newAccount = (name: string) => ({
   'Your name': name,
@@ -62,17 +56,13 @@ test('a wrong password is explained, and what was typed stays', async () => {
 
 test("the form's and the server's refusals stand beside their fields", async () => {
   const page = await openApp(server, { path: 'join' });
-  const errorOf = async (name: string) => {
-    const invalid = field(page, name).and(page.locator('[aria-invalid=true]'));
-    return page.locator(`[id="${await invalid.getAttribute('aria-describedby')}"]`).innerText();
-  };
   await fill(page, { 'Invite code': 'WRONG', ...newAccount('Sam'), Password: 'short' });
   await press(page, 'Join shop');
-  expect(await errorOf('Password')).toBe('Use at least 8 characters');
+  expect(await errorOf(page, 'Password')).toBe('Use at least 8 characters');
 
   await field(page, 'Password').fill(PASSWORD);
   await press(page, 'Join shop');
-  expect(await errorOf('Invite code')).toMatch(/wrong, used or out of date/);
+  expect(await errorOf(page, 'Invite code')).toMatch(/wrong, used or out of date/);
   await expectAccessible(page);
   await screenshot(page, 'join-refused');
 });

@@ -1,0 +1,64 @@
+import { expect, test } from 'vitest';
+import { openApp, PASSWORD, screenshot, serverForFile } from './support';
+import { confirm, errorOf, field, fill, press } from './support/forms';
+
+const server = await serverForFile();
+
+test('a wrong current password signs nobody out, and the right one ends the other sessions', async () => {
+  const { counter } = await server.createTeam();
+  const page = await openApp(server, { as: counter, path: 'account' });
+  await press(page, 'Change password');
+  await fill(page, { 'Current password': 'not it', 'New password': 'a better pass phrase' });
+  await press(page, 'Save password');
+  expect(await errorOf(page, 'Current password')).toBe('Wrong password');
+
+  await field(page, 'Current password').fill(PASSWORD);
+  await press(page, 'Save password');
+  await page.waitForURL('**/app/account');
+  expect((await counter.call('GET', '/me')).status).toBe(401);
+  await page.reload();
+  await press(page, 'Sign out');
+  await confirm(page, 'Sign out');
+  await page.getByText('Join a shop').waitFor();
+});
+
+test('signing out warns of positions that are not synced', async () => {
+  const { technician } = await server.createTeam();
+  const geolocation = { latitude: 41.01, longitude: 28.98, accuracy: 10 };
+  const page = await openApp(server, { as: technician, geolocation });
+  await page.route('**/pings', (route) => route.abort());
+  await page.getByRole('switch').click();
+  await page.getByRole('dialog').getByRole('button').last().click();
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await press(page, 'Sign out');
+  await page.getByText('Not synced: 1 position').waitFor();
+  await screenshot(page, 'sign-out-unsynced');
+  await confirm(page, 'Sign out anyway');
+  await page.getByText('Join a shop').waitFor();
+});
+
+test('a technician deletes their account, and the shop stays', async () => {
+  const { admin, technician } = await server.createTeam();
+  const page = await openApp(server, { as: technician, path: 'account' });
+  await press(page, 'Delete account');
+  await field(page, 'Password').fill(PASSWORD);
+  await press(page, 'Delete my account');
+  await page.getByText('Your account was deleted').waitFor();
+  await page.getByText('Join a shop').waitFor();
+  expect((await admin.ok('GET', '/staff')).items).toHaveLength(2);
+});
+
+test('an admin who has just become the last is told of the shop before it goes', async () => {
+  const { admin, counter } = await server.createTeam();
+  const other = await admin.addStaff('admin');
+  const page = await openApp(server, { as: admin, path: 'account/delete' });
+  await field(page, 'Password').fill(PASSWORD);
+  await admin.ok('DELETE', `/staff/${other.id}`);
+  await press(page, 'Delete my account');
+  await page.getByText('The shop will be deleted too').waitFor();
+  expect((await counter.call('GET', '/me')).status).toBe(200);
+
+  await press(page, 'Delete account and shop');
+  await page.getByText('Your account and shop were deleted').waitFor();
+  expect((await counter.call('GET', '/me')).status).toBe(401);
+});

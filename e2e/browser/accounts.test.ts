@@ -103,6 +103,7 @@ test('a revoked invite leaves the list and the server', async () => {
   const page = await openApp(server, { as: admin, path: 'staff' });
   await press(page, code);
   await press(page, 'Revoke invite');
+  await page.getByText('Invite revoked').waitFor();
   await page.getByText('Open invites').waitFor({ state: 'detached' });
   expect((await admin.ok('GET', '/invites')).items).toEqual([]);
 });

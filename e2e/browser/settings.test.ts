@@ -23,7 +23,10 @@ test('a template edit shows up in the next message', async () => {
 
   const { notifications } = await createTicket(admin);
   expect(notifications).toContainEqual(
-    expect.objectContaining({ channel: 'sms', body: 'Hi Işık Kaya, greetings from Corner Repairs' }),
+    expect.objectContaining({
+      channel: 'sms',
+      body: 'Hi Işık Kaya, greetings from Corner Repairs',
+    }),
   );
 });
 

@@ -50,7 +50,6 @@ test('from invite to removal', async () => {
   await confirm(owner, 'Remove');
   await owner.getByText('1 person').waitFor();
 
-  await comeToFront(newcomer);
   await newcomer.getByText("no longer on this shop's staff").waitFor();
   await expect.poll(() => stored(newcomer)).not.toMatch(/Freezer|Corner Repairs|refreshToken/);
 });

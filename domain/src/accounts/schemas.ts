@@ -39,6 +39,9 @@ export type JoinRequest = z.infer<typeof joinSchema>;
 export const changePasswordSchema = z.object({ password: currentPassword, newPassword });
 export type ChangePasswordRequest = z.infer<typeof changePasswordSchema>;
 
+export const passwordChangedSchema = z.object({ endedSessions: z.int() });
+export type PasswordChanged = z.infer<typeof passwordChangedSchema>;
+
 export const resetPasswordSchema = z.object({ email, code: typedCode, newPassword });
 export type ResetPasswordRequest = z.infer<typeof resetPasswordSchema>;
 
@@ -50,6 +53,9 @@ export const deleteAccountSchema = z.object({
   deleteShop: z.boolean().optional().describe('The last admin must agree that the shop goes too'),
 });
 export type DeleteAccountRequest = z.infer<typeof deleteAccountSchema>;
+
+export const accountDeletedSchema = z.object({ shopDeleted: z.boolean() });
+export type AccountDeleted = z.infer<typeof accountDeletedSchema>;
 
 export const refreshSchema = z.object({ refreshToken: requiredText(200) });
 

@@ -1,6 +1,7 @@
 import {
   identitySchema,
   sessionSchema,
+  type AccountDeleted,
   type ChangePasswordRequest,
   type CreateShopRequest,
   type DeleteAccountRequest,
@@ -41,6 +42,6 @@ export async function changePassword(request: ChangePasswordRequest): Promise<vo
   await apiClient.post('/me/password', request);
 }
 
-export async function deleteAccount(request: DeleteAccountRequest): Promise<void> {
-  await apiClient.post('/me/delete', request);
+export async function deleteAccount(request: DeleteAccountRequest): Promise<AccountDeleted> {
+  return (await apiClient.post<AccountDeleted>('/me/delete', request)).data;
 }

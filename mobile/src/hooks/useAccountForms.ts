@@ -22,18 +22,20 @@ export function useChangePasswordForm(
 /** `deleteShop` is whether the user has been told that the shop goes too. */
 export function useDeleteAccountForm(
   deleteShop: boolean,
-  onDeleted: () => void,
+  onDeleted: (shopDeleted: boolean) => void,
 ): SchemaForm<DeleteAccountRequest, DeleteAccountRequest> {
   const queryClient = useQueryClient();
   const staffId = useIdentity().staff.id;
   return useSchemaForm(deleteAccountSchema, { password: '' }, async ({ password }) => {
-    await deleteAccount({ password, deleteShop }).catch((error: unknown) => {
-      // They may have become the last admin since the screen was drawn.
-      void queryClient.invalidateQueries(staffQuery);
-      throw error;
-    });
+    const { shopDeleted } = await deleteAccount({ password, deleteShop }).catch(
+      (error: unknown) => {
+        // They may have become the last admin since the screen was drawn.
+        void queryClient.invalidateQueries(staffQuery);
+        throw error;
+      },
+    );
     // As for anyone removed, what waits unsent on this phone is thrown away.
     await endSession(staffId, 'removed');
-    onDeleted();
+    onDeleted(shopDeleted);
   });
 }

@@ -31,9 +31,12 @@ export function usePlanPrompt(): { open: boolean; close: () => void } {
 
   useEffect(() => {
     const { response } = apiClient.interceptors;
-    const interceptor = response.use(null, async (error: unknown) => {
+    const interceptor = response.use(null, (error: unknown) => {
       if (toApiError(error).code === 'plan_expired') {
-        await queryClient.invalidateQueries(shopQuery);
+        queryClient.setQueryData(
+          shopQuery.queryKey,
+          (shop) => shop && { ...shop, plan: 'expired' as const },
+        );
         usePromptStore.setState({ open: true });
       }
       throw error;

@@ -32,7 +32,9 @@ test.each([
 
 test('phone numbers can be read in every country that is accepted', () => {
   const letters = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
-  const accepted = letters.flatMap((a) => letters.flatMap((b) => country.safeParse(a + b).data ?? []));
+  const accepted = letters.flatMap((a) =>
+    letters.flatMap((b) => country.safeParse(a + b).data ?? []),
+  );
   expect(accepted.length).toBeGreaterThan(240);
   expect(getCountries()).toEqual(expect.arrayContaining(accepted));
 });

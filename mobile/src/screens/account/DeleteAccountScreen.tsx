@@ -14,7 +14,9 @@ function DeleteForm({ withShop }: { withShop: boolean }): ReactElement {
   const { t } = useTranslation(['account', 'auth']);
   const { shop } = useIdentity();
   const scope = withShop ? 'shop' : 'account';
-  const form = useDeleteAccountForm(withShop, () => showToast(t(`delete.${scope}.done`)));
+  const form = useDeleteAccountForm(withShop, (shopDeleted) =>
+    showToast(t(shopDeleted ? 'delete.shop.done' : 'delete.account.done')),
+  );
   return (
     <>
       <Banner

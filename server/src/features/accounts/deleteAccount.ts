@@ -1,4 +1,7 @@
-import type { DeleteAccountRequest } from '@service-tracking/domain/accounts/schemas';
+import type {
+  AccountDeleted,
+  DeleteAccountRequest,
+} from '@service-tracking/domain/accounts/schemas';
 import { isLastAdmin } from '@service-tracking/domain/accounts/lastAdmin';
 import { eq } from 'drizzle-orm';
 import { Failure, type Outcome } from '../../common/failure';
@@ -22,19 +25,21 @@ export async function deleteAccount(
   caller: Caller,
   request: DeleteAccountRequest,
   address: string,
-): Outcome<void> {
+): Outcome<AccountDeleted> {
   const account = await confirmPassword(services, caller, request.password, address);
   if (account instanceof Failure) return account;
 
-  const now = services.clock.now();
   return inTransaction(services.db, async (tx) => {
     const members = await lockStaffList(tx, caller.shopId);
     const member = members.find(({ id }) => id === caller.staffId);
     if (!member) return REMOVED;
     if (isLastAdmin(members, member.id)) {
-      return request.deleteShop ? deleteShop(tx, caller.shopId) : SHOP_GOES_TOO;
+      if (!request.deleteShop) return SHOP_GOES_TOO;
+      await deleteShop(tx, caller.shopId);
+      return { shopDeleted: true };
     }
-    await dismiss(tx, member, now);
-    return deleteShifts(tx, eq(shifts.staffId, member.id));
+    await dismiss(tx, member, services.clock.now());
+    await deleteShifts(tx, eq(shifts.staffId, member.id));
+    return { shopDeleted: false };
   });
 }

@@ -1,4 +1,7 @@
-import type { ChangePasswordRequest } from '@service-tracking/domain/accounts/schemas';
+import type {
+  ChangePasswordRequest,
+  PasswordChanged,
+} from '@service-tracking/domain/accounts/schemas';
 import { and, eq } from 'drizzle-orm';
 import { Failure, fieldFailure, type Outcome } from '../../common/failure';
 import { inTransaction } from '../../persistence/database';
@@ -33,7 +36,7 @@ export async function changePassword(
   caller: Caller,
   { password, newPassword }: ChangePasswordRequest,
   address: string,
-): Outcome<void> {
+): Outcome<PasswordChanged> {
   const account = await confirmPassword(services, caller, password, address);
   if (account instanceof Failure) return account;
 
@@ -43,6 +46,7 @@ export async function changePassword(
       .update(users)
       .set({ passwordHash, ...NO_RESET_CODE })
       .where(and(eq(users.id, account.id), eq(users.passwordHash, account.passwordHash)));
-    return rowCount ? closeSessionsOf(tx, account, caller.sessionId) : WRONG_PASSWORD;
+    if (!rowCount) return WRONG_PASSWORD;
+    return { endedSessions: await closeSessionsOf(tx, account, caller.sessionId) };
   });
 }

@@ -72,12 +72,12 @@ export async function closeSession(services: Services, refreshToken: string): Pr
   });
 }
 
-/** Their streams end with them. */
+/** Their streams end with them. Gives how many there were. */
 export async function closeSessionsOf(
   tx: Db,
   { staffId, shopId }: Account,
   keptSessionId?: string,
-): Promise<void> {
+): Promise<number> {
   const others = keptSessionId ? ne(sessions.id, keptSessionId) : undefined;
   const closed = await tx
     .delete(sessions)
@@ -87,6 +87,7 @@ export async function closeSessionsOf(
     tx,
     closed.map(({ id }) => ({ kind: 'session', shopId, id })),
   );
+  return closed.length;
 }
 
 export async function deleteIdleSessions(db: Db, now: number): Promise<void> {

@@ -48,11 +48,12 @@ export async function listInvites({ db, clock }: Services, caller: Caller): Prom
   return { items: rows.map(toInvite), nextCursor: null };
 }
 
-export async function revokeInvite({ db }: Services, caller: Caller, id: string): Outcome<void> {
-  const { rowCount } = await db
+export async function revokeInvite({ db }: Services, caller: Caller, id: string): Outcome<Invite> {
+  const [revoked] = await db
     .delete(invites)
-    .where(and(eq(invites.shopId, caller.shopId), eq(invites.id, id)));
-  return rowCount ? undefined : notFound('invite');
+    .where(and(eq(invites.shopId, caller.shopId), eq(invites.id, id)))
+    .returning();
+  return revoked ? toInvite(revoked) : notFound('invite');
 }
 
 export async function revokeAllInvites(tx: Db, shopId: string): Promise<void> {

@@ -95,10 +95,11 @@ export function changeRole(
   });
 }
 
-export function removeStaff(services: Services, caller: Caller, id: string): Outcome<void> {
+export function removeStaff(services: Services, caller: Caller, id: string): Outcome<Staff> {
   return inTransaction(services.db, async (tx) => {
     const member = await lockMemberToChange(tx, caller, id, { mayLoseAdmin: true });
-    return member instanceof Failure ? member : dismiss(tx, member, services.clock.now());
+    if (!(member instanceof Failure)) await dismiss(tx, member, services.clock.now());
+    return member;
   });
 }
 

@@ -1,6 +1,8 @@
 import {
+  accountDeletedSchema,
   changePasswordSchema,
   deleteAccountSchema,
+  passwordChangedSchema,
   ROLES,
 } from '@service-tracking/domain/accounts/schemas';
 import { deleteAccount } from '../../features/accounts/deleteAccount';
@@ -14,6 +16,7 @@ export const accountRoutes = [
     summary: "Change the caller's password, which ends their other sessions",
     access: ROLES,
     body: changePasswordSchema,
+    reply: passwordChangedSchema,
     handle: ({ services, caller, body, request }) =>
       changePassword(services, caller, body, request.ip),
   }),
@@ -23,6 +26,7 @@ export const accountRoutes = [
     summary: "Delete the caller's sign-in and positions, and with the last admin the whole shop",
     access: ROLES,
     body: deleteAccountSchema,
+    reply: accountDeletedSchema,
     handle: ({ services, caller, body, request }) =>
       deleteAccount(services, caller, body, request.ip),
   }),

@@ -36,6 +36,7 @@ export const staffRoutes = [
     summary: 'Remove someone, which ends their sessions, shift and streams',
     access: ['admin'],
     params: idParams,
+    reply: staffSchema,
     handle: ({ services, caller, params }) => removeStaff(services, caller, params.id),
   }),
   route({
@@ -70,6 +71,7 @@ export const staffRoutes = [
     summary: 'Revoke an invite',
     access: ['admin'],
     params: idParams,
+    reply: inviteSchema,
     handle: ({ services, caller, params }) => revokeInvite(services, caller, params.id),
   }),
 ];

@@ -49,7 +49,7 @@ test("a technician's sign-in and positions go, and their work stays", async () =
   const { admin, technician, ticket, shift } = await busyShop();
   const stream = await technician.openStream('/jobs/stream');
   await stream.next('heartbeat');
-  expect((await deleteAccount(technician, true)).status).toBe(204);
+  expect((await deleteAccount(technician, true)).body).toEqual({ shopDeleted: false });
 
   await stream.ended;
   expect(await db.$count(schema.pings, eq(schema.pings.shiftId, shift.id))).toBe(0);
@@ -60,7 +60,7 @@ test("a technician's sign-in and positions go, and their work stays", async () =
   expect((await admin.ok('GET', `/tickets/${ticket.id}`)).workEntries).toHaveLength(1);
 });
 
-test("the last admin must agree that the shop goes, and then nothing of it is left in any table", async () => {
+test('the last admin must agree that the shop goes, and then nothing of it is left in any table', async () => {
   await busyShop();
   const before = await rowsByTable();
   const { admin, counter, ticket } = await busyShop();
@@ -72,7 +72,7 @@ test("the last admin must agree that the shop goes, and then nothing of it is le
 
   const stream = await counter.openStream('/jobs/stream');
   await stream.next('heartbeat');
-  expect((await deleteAccount(admin, true)).status).toBe(204);
+  expect((await deleteAccount(admin, true)).body).toEqual({ shopDeleted: true });
   await stream.ended;
   expect(await rowsByTable()).toEqual(before);
   expect((await server.anyone.call('GET', `/public/track/${ticket.trackingNo}`)).status).toBe(404);
@@ -82,7 +82,7 @@ test('two admins deleting themselves at once leave the shop one', async () => {
   const first = await server.createShop();
   const second = await first.addStaff('admin');
   const replies = await Promise.all([deleteAccount(first), deleteAccount(second)]);
-  expect(replies.map(({ status }) => status).toSorted()).toEqual([204, 409]);
+  expect(replies.map(({ status }) => status).toSorted()).toEqual([200, 409]);
 });
 
 test('people who join and send pings while the shop is deleted leave nothing behind', async () => {
@@ -102,7 +102,7 @@ test('people who join and send pings while the shop is deleted leave nothing beh
       server.anyone.call('POST', '/auth/join', { ...newShopRequest(), inviteCode }),
       keepSending(),
     ]);
-    expect(deleted.status).toBe(204);
+    expect(deleted.status).toBe(200);
     expect([200, 400]).toContain(joined.status);
   }
   expect(await rowsByTable()).toEqual(before);

@@ -25,7 +25,9 @@ describe('changing a password', () => {
     await stream.next('heartbeat');
     const code = await codeFor(admin, counter);
 
-    await counter.ok('POST', '/me/password', { password: PASSWORD, newPassword });
+    expect(await counter.ok('POST', '/me/password', { password: PASSWORD, newPassword })).toEqual({
+      endedSessions: 1,
+    });
     await stream.ended;
     expect((await other.call('GET', '/me')).status).toBe(401);
     expect((await counter.call('GET', '/me')).status).toBe(200);
@@ -63,7 +65,10 @@ describe('a reset code', () => {
     expect(JSON.stringify(await server.services.db.select().from(users))).not.toContain(code);
     expect((await signIn(technician, PASSWORD)).status).toBe(200);
 
-    const { body } = await reset(technician, `${code.slice(0, 5)} - ${code.slice(5)}`.toLowerCase());
+    const { body } = await reset(
+      technician,
+      `${code.slice(0, 5)} - ${code.slice(5)}`.toLowerCase(),
+    );
     expect(body.staff.id).toBe(technician.id);
     await stream.ended;
     expect((await technician.call('GET', '/me')).status).toBe(401);

@@ -54,7 +54,10 @@ test('expiry blocks new tickets and jobs, and nothing else', async () => {
 
 test('under default settings no request from an app can make a plan active', async () => {
   const wish = { plan: 'active', trialEndsAt: server.clock.iso(900 * DAY) };
-  const made = await server.anyone.ok('POST', '/auth/create-shop', { ...newShopRequest(), ...wish });
+  const made = await server.anyone.ok('POST', '/auth/create-shop', {
+    ...newShopRequest(),
+    ...wish,
+  });
   const admin = new TestMember(server.url, server.clock, made);
 
   expect(await admin.call('POST', '/billing/purchase', wish)).toMatchObject({

@@ -1,13 +1,29 @@
 import { CHANNELS, type Channel } from '@service-tracking/domain/messages/schemas';
 import { fillTemplate, STATUS_WORDS } from '@service-tracking/domain/messages/templates';
 import { deviceName } from '@service-tracking/domain/tickets/describe';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../persistence/database';
 import { customers, notifications, shops, tickets } from '../../persistence/schema';
 
 export interface TicketOfShop {
   shopId: string;
   id: string;
+}
+
+/** Retried after a newer one, a message would tell the customer a status that has passed. */
+async function dropRetries(tx: Db, ticket: TicketOfShop, channels: readonly Channel[]): Promise<void> {
+  await tx
+    .update(notifications)
+    .set({ state: 'failed', error: 'A newer message took its place', nextAttemptAt: null })
+    .where(
+      and(
+        eq(notifications.shopId, ticket.shopId),
+        eq(notifications.ticketId, ticket.id),
+        inArray(notifications.channel, channels),
+        eq(notifications.state, 'queued'),
+        isNotNull(notifications.error),
+      ),
+    );
 }
 
 /**
@@ -44,6 +60,7 @@ export async function queueMessages(
     const body = fillTemplate(templates[channel], values);
     return to ? { shopId, ticketId, channel, to, subject, body, at: now, nextAttemptAt: now } : [];
   });
+  await dropRetries(tx, ticket, channels);
   if (rows.length > 0) await tx.insert(notifications).values(rows);
   return rows.length;
 }

@@ -7,6 +7,7 @@ import { claimDue } from './leases';
 
 const MAX_IN_FLIGHT = 20;
 const POLL_MS = SECOND / 2;
+const PAUSE_AFTER_FAULT_MS = 3 * SECOND;
 
 /** Cutting a send off may deliver it twice, so each gets this long when the server stops. */
 const STOP_GRACE_MS = 3 * SECOND;
@@ -30,6 +31,7 @@ export async function sendDueMessages(
   while (!stop.aborted) {
     const now = clock.now();
     const claimed = await claimDue(db, channel, MAX_IN_FLIGHT - inFlight.size, now).catch(report);
+    if (!claimed) await sleep(PAUSE_AFTER_FAULT_MS, null, { signal: stop }).catch(() => {});
     for (const message of claimed ?? []) {
       const sending = attempt(services, message, now, cutOff.signal)
         .catch(report)

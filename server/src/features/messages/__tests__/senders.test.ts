@@ -1,0 +1,139 @@
+import { MINUTE } from '@service-tracking/domain/common/time';
+import { expect, onTestFinished, test } from 'vitest';
+import { TestClock } from '../../../__tests__/support/testClock';
+import { messagesBecome, PATIENCE } from '../../../__tests__/support/testMessages';
+import { startTestServer } from '../../../__tests__/support/testServer';
+import { createTicket, CUSTOMER } from '../../../__tests__/support/testTickets';
+import { createTestDatabase } from '../../../__tests__/support/testDatabase';
+import { readSettings } from '../../../settings';
+import { senderFor } from '../senders/send';
+import { startGateway, startMailServer } from './receivers';
+
+const SMS_ONLY = { customer: { ...CUSTOMER, email: '' } };
+const DELIVERED = { state: 'sent', standIn: false };
+const STAND_IN = { state: 'sent', standIn: true };
+
+async function openShop(env, fields = {}) {
+  const server = await startTestServer({ env, clock: new TestClock().set(Date.now()) });
+  onTestFinished(server.close);
+  return { server, admin: await server.createShop(fields) };
+}
+
+test('an SMS reaches the gateway as the documented request', async () => {
+  const gateway = await startGateway();
+  const env = { SMS_GATEWAY_URL: gateway.url, SMS_GATEWAY_AUTHORIZATION: 'Bearer hunter2' };
+  const { admin } = await openShop(env);
+  const [sms] = await messagesBecome(admin, await createTicket(admin), [DELIVERED, STAND_IN]);
+  const headers = { authorization: 'Bearer hunter2', 'idempotency-key': sms.id };
+  expect(gateway.received).toMatchObject([{ to: '+905012345678', body: sms.body, headers }]);
+});
+
+test('a customer named {shopName}, or with a line break in the name, is literal and in no header', async () => {
+  const mail = await startMailServer();
+  const { admin } = await openShop(mail.env, { shopName: 'Fix\r\nBcc: b@example.com' });
+  const name = '{shopName}\r\nCc: c@example.com';
+  const ticket = await createTicket(admin, { customer: { ...CUSTOMER, name } });
+  await messagesBecome(admin, ticket, [STAND_IN, DELIVERED]);
+
+  expect(mail.received).toMatchObject([{ recipients: [CUSTOMER.email] }]);
+  const [{ headers, body }] = mail.received;
+  expect(body).toContain(`Hello ${name},`);
+  expect(headers).toMatch(new RegExp(`^Subject: Fix .*${ticket.trackingNo}, received$`, 'm'));
+  expect(headers).not.toMatch(/^B?cc:|shopName/im);
+});
+
+test('refusals are explained, with no secret in the ticket or the log', async () => {
+  const [gateway, mail] = [await startGateway(), await startMailServer()];
+  gateway.answer = (response) => response.writeHead(401).end('Bad key swordfish');
+  const { server, admin } = await openShop({
+    ...mail.env,
+    SMTP_URL: mail.env.SMTP_URL.replace('hunter2', 'swordfish'),
+    SMS_GATEWAY_URL: `${gateway.url}?key=swordfish`,
+  });
+  await messagesBecome(admin, await createTicket(admin), [
+    { state: 'queued', error: 'The SMS gateway refused it (HTTP 401)' },
+    { state: 'queued', error: 'The mail server refused it (code 535)' },
+  ]);
+  expect(server.logLines.join()).toContain('A message was not sent');
+  expect(server.logLines.join()).not.toMatch(/swordfish|905012345678/);
+});
+
+test.each([
+  ['redirects', (response) => response.writeHead(302, { location: '/in' }).end(), /HTTP 302/],
+  ['hangs up', (response) => response.destroy(), /could not be reached/],
+])('a gateway that %s has not taken the message', async (_, answer, reason) => {
+  const gateway = Object.assign(await startGateway(), { answer });
+  const send = senderFor(readSettings({ SMS_GATEWAY_URL: gateway.url }));
+  const options = { id: '1', subject: '', signal: new AbortController().signal };
+  await expect(send('sms', '+905012345678', 'Hello', options)).rejects.toThrow(reason);
+});
+
+test('the gateway never answers: the message is retried, and others are not held up', async () => {
+  const gateway = await startGateway();
+  gateway.answer = (response) => gateway.received.length > 1 && response.end();
+  const mail = await startMailServer({ onData: (stream) => stream.resume() });
+  const { server, admin } = await openShop({ ...mail.env, SMS_GATEWAY_URL: gateway.url });
+  const stuck = await createTicket(admin);
+  await expect.poll(() => gateway.received, PATIENCE).toHaveLength(1);
+
+  const customer = { name: 'Ada', phone: '0501 234 56 79' };
+  await messagesBecome(admin, await createTicket(admin, { customer }), [DELIVERED]);
+  const inFlight = { state: 'queued', attempts: 1, error: null };
+  await messagesBecome(admin, stuck, [inFlight, inFlight]);
+
+  const errors = async () =>
+    (await admin.ok('GET', `/tickets/${stuck.id}`)).notifications.map(({ error }) => error);
+  await expect
+    .poll(errors, { timeout: 45_000, interval: 250 })
+    .toEqual(Array(2).fill('The sender did not answer in time'));
+  server.clock.advance(MINUTE);
+  await messagesBecome(admin, stuck, [{ ...DELIVERED, attempts: 2 }, { attempts: 2 }]);
+}, 90_000);
+
+test('the server stops mid-send: the message is retried under the same key', async () => {
+  const [gateway, database] = [await startGateway(), await createTestDatabase()];
+  onTestFinished(database.remove);
+  gateway.answer = (response) => gateway.received.length > 1 && response.end();
+  const env = { ...database.env, SMS_GATEWAY_URL: gateway.url };
+  const first = await startTestServer({ env });
+  const admin = await first.createShop();
+  const ticket = await createTicket(admin, SMS_ONLY);
+  await expect.poll(() => gateway.received, PATIENCE).toHaveLength(1);
+  await first.close();
+
+  first.clock.advance(MINUTE);
+  const second = await startTestServer({ env, clock: first.clock });
+  onTestFinished(second.close);
+  const [{ id }] = await messagesBecome(admin.through(second.url), ticket, [DELIVERED]);
+  expect(gateway.received.map(({ headers }) => headers['idempotency-key'])).toEqual([id, id]);
+});
+
+test.runIf(process.env.TEST_DATABASE_URL)('two processes send no message twice', async () => {
+  const gateway = await startGateway();
+  const env = { SMS_GATEWAY_URL: gateway.url };
+  const { server, admin } = await openShop(env);
+  const second = await startTestServer({ env: { ...server.env, ...env }, clock: server.clock });
+  onTestFinished(second.close);
+
+  // Refused at first, so that all of them fall due at one instant in both processes.
+  gateway.answer = (response) => response.writeHead(503).end();
+  const tickets = await Promise.all(
+    Array.from({ length: 60 }, () => createTicket(admin, SMS_ONLY)),
+  );
+  for (const ticket of tickets)
+    await messagesBecome(admin, ticket, [{ error: expect.any(String) }]);
+  gateway.answer = (response) => setTimeout(() => response.end(), 600);
+  server.clock.advance(MINUTE);
+  for (const ticket of tickets)
+    await messagesBecome(admin, ticket, [{ ...DELIVERED, attempts: 2 }]);
+  expect(gateway.received).toHaveLength(2 * tickets.length);
+});
+
+test.each([
+  [{ SMTP_URL: 'smtp://mail.example.com' }, 'MAIL_FROM'],
+  [{ SMTP_URL: 'mail.example.com', MAIL_FROM: 'a@example.com' }, 'SMTP_URL'],
+  [{ SMS_GATEWAY_URL: 'https://a:b@sms.example.com' }, 'SMS_GATEWAY_URL'],
+  [{ SMS_STAND_IN: 'sometimes' }, 'SMS_STAND_IN'],
+])('the settings %j are refused', (env, name) => {
+  expect(() => readSettings(env)).toThrow(`Set ${name} to `);
+});

@@ -1,4 +1,5 @@
 import { toString as drawQrCode } from 'qrcode';
+import { formatPhone } from '../customers/phone';
 import type { Shop } from '../shops/schemas';
 import { deviceName } from '../tickets/describe';
 import type { Ticket } from '../tickets/schemas';
@@ -13,7 +14,7 @@ export type SlipLabels = Record<
 >;
 
 export interface Slip {
-  shop: Pick<Shop, 'name' | 'phone' | 'address' | 'slipTerms' | 'publicUrl'>;
+  shop: Pick<Shop, 'name' | 'phone' | 'address' | 'country' | 'slipTerms' | 'publicUrl'>;
   ticket: Ticket;
   /** As the reader writes dates, in the shop's zone. */
   intakeDate: string;
@@ -30,10 +31,11 @@ function paragraph(className: string, text: string | null): string {
   return text ? `<p class="${className}">${escape(text)}</p>` : '';
 }
 
-function detailRows({ ticket, intakeDate, labels }: Slip): string {
+function detailRows({ shop, ticket, intakeDate, labels }: Slip): string {
+  const { customer } = ticket;
   const details: [Detail, string | null][] = [
     ['date', intakeDate],
-    ['customer', `${ticket.customer.name}\n${ticket.customer.phone}`],
+    ['customer', `${customer.name}\n${formatPhone(customer.phone, shop.country)}`],
     ['device', `${deviceName(ticket)} (${ticket.category})`],
     ['serial', ticket.serial],
     ['accessories', ticket.accessories.join(', ') || labels.none],

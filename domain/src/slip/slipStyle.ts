@@ -33,9 +33,10 @@ h2, .label { text-transform: uppercase }
 .tracking svg { flex: none; width: 36mm; height: 36mm }
 .number { font: 700 26pt/1.3 ui-monospace, Menlo, Consolas, monospace; letter-spacing: 0.08em }
 h2 { margin-bottom: 1.5mm; break-after: avoid }
+.tracking + h2 { font-size: 11pt; color: inherit }
 dl { margin-bottom: 5mm; border-bottom: 0.2mm solid #bbb }
-dl div { padding: 1.7mm 0; border-top: 0.2mm solid #bbb }
-dt { float: left; width: 24mm; line-height: 13.5pt; letter-spacing: 0 }
-dd { margin-left: 26mm }
+dl div { display: flex; gap: 2mm; padding: 1.7mm 0; border-top: 0.2mm solid #bbb }
+dt { flex: none; width: 24mm; line-height: 13.5pt; letter-spacing: 0 }
+dd { flex: 1; min-width: 0 }
 dd, .terms { white-space: pre-wrap; unicode-bidi: plaintext }
 `;

@@ -1,9 +1,11 @@
 import { mdiEmailOutline, mdiMessageTextOutline } from '@mdi/js';
+import { formatPhone } from '@service-tracking/domain/customers/phone';
 import type { Notification } from '@service-tracking/domain/messages/schemas';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
+import { useIdentity } from '../../hooks/useIdentity';
 import { translateSentence } from '../../i18n';
 import { spacing } from '../../theme';
 import { IconTile, Pill, Text } from '../common';
@@ -36,6 +38,7 @@ interface Props {
 
 export function MessageRow({ message, action }: Props): ReactElement {
   const { t } = useTranslation('messages');
+  const { country } = useIdentity().shop;
   const moment = useMoment();
   const note = useNote(message);
   const { channel, to, at } = message;
@@ -49,7 +52,7 @@ export function MessageRow({ message, action }: Props): ReactElement {
           <Pill label={t(`state.${state}`)} accent={ACCENTS[state]} />
         </View>
         <Text variant="caption" tone="muted">
-          {to} · {moment(at)}
+          {channel === 'sms' ? formatPhone(to, country) : to} · {moment(at)}
         </Text>
         {!!note && (
           <Text variant="caption" tone={state === 'failed' ? 'red' : 'amber'}>

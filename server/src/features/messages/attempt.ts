@@ -30,7 +30,8 @@ export async function attempt(
     await senderFor(settings)(channel, to, body, { id, subject, signal });
   } catch (error) {
     if (cutOff.aborted) return;
-    const { message: stated, cause } = error instanceof SendError ? error : new SendError('It could not be sent', { cause: error });
+    const { message: stated, cause } =
+      error instanceof SendError ? error : new SendError('It could not be sent', { cause: error });
     const reason = timeout.aborted ? NO_ANSWER : stated;
     // The cause's own text may quote an address or a password.
     const code = (cause as NodeJS.ErrnoException | undefined)?.code;

@@ -11,7 +11,11 @@ export interface TicketOfShop {
 }
 
 /** Retried after a newer one, a message would tell the customer a status that has passed. */
-async function dropRetries(tx: Db, ticket: TicketOfShop, channels: readonly Channel[]): Promise<void> {
+async function dropRetries(
+  tx: Db,
+  ticket: TicketOfShop,
+  channels: readonly Channel[],
+): Promise<void> {
   await tx
     .update(notifications)
     .set({ state: 'failed', error: 'A newer message took its place', nextAttemptAt: null })

@@ -12,6 +12,7 @@ import { startGateway, startMailServer } from './receivers';
 const SMS_ONLY = { customer: { ...CUSTOMER, email: '' } };
 const DELIVERED = { state: 'sent', standIn: false };
 const STAND_IN = { state: 'sent', standIn: true };
+const OPTIONS = { id: '1', subject: '', signal: new AbortController().signal };
 
 async function openShop(env, fields = {}) {
   const server = await startTestServer({ env, clock: new TestClock().set(Date.now()) });
@@ -42,6 +43,21 @@ test('a customer named {shopName}, or with a line break in the name, is literal 
   expect(headers).not.toMatch(/^B?cc:|shopName/im);
 });
 
+test.each([
+  ['smtps', { secure: true }],
+  ['smtp', { disabledCommands: [] }],
+])('%s with TLS checks the certificate, and then delivers', async (scheme, tls) => {
+  const mail = await startMailServer({ ...tls, allowInsecureAuth: false });
+  const url = mail.env.SMTP_URL.replace('smtp', scheme);
+  const sendThrough = (SMTP_URL) =>
+    senderFor(readSettings({ ...mail.env, SMTP_URL }))('email', CUSTOMER.email, 'Hello', OPTIONS);
+
+  // The test server's certificate is self-signed.
+  await expect(sendThrough(url)).rejects.toThrow('could not be reached');
+  await sendThrough(`${url}?tls.rejectUnauthorized=false`);
+  expect(mail.received).toHaveLength(1);
+});
+
 test('refusals are explained, with no secret in the ticket or the log', async () => {
   const [gateway, mail] = [await startGateway(), await startMailServer()];
   gateway.answer = (response) => response.writeHead(401).end('Bad key swordfish');
@@ -64,8 +80,7 @@ test.each([
 ])('a gateway that %s has not taken the message', async (_, answer, reason) => {
   const gateway = Object.assign(await startGateway(), { answer });
   const send = senderFor(readSettings({ SMS_GATEWAY_URL: gateway.url }));
-  const options = { id: '1', subject: '', signal: new AbortController().signal };
-  await expect(send('sms', '+905012345678', 'Hello', options)).rejects.toThrow(reason);
+  await expect(send('sms', '+905012345678', 'Hello', OPTIONS)).rejects.toThrow(reason);
 });
 
 test('the gateway never answers: the message is retried, and others are not held up', async () => {

@@ -10,16 +10,18 @@ import { summaryColumns, withIsoTimes } from './readTicket';
 import { searchTerms, type SearchTerms } from './searchTerms';
 import { ticketsVisibleTo } from './ticketRows';
 
-/** How many of the newest tickets a search reads before it turns to the indexes. */
+/** How many of the newest tickets a search reads first, and how many if that looks promising. */
 export const RECENT_TICKETS = 1000;
+const MORE_TICKETS = 5000;
 
 const NEWEST_FIRST = sql`order by created_at desc, id desc`;
 
 /** Quick for a common word, which fills its page from the newest tickets. */
-function recentMatches(scope: SQL | undefined, { ofTicket, ofCustomer }: SearchTerms): SQL {
+function recentMatches(scope: SQL | undefined, terms: SearchTerms, depth: number): SQL {
+  const { ofTicket, ofCustomer } = terms;
   return sql`
     select id, created_at
-    from (select * from ${tickets} where ${scope} ${NEWEST_FIRST} limit ${RECENT_TICKETS}) ${tickets}
+    from (select * from ${tickets} where ${scope} ${NEWEST_FIRST} limit ${depth}) ${tickets}
     where ${ofTicket}
       or (select ${ofCustomer} from ${customers} where ${customers.id} = ${tickets.customerId})`;
 }
@@ -59,6 +61,10 @@ export async function listTickets(
 
   const terms = await searchTerms(db, caller.shopId, query.q ?? '');
   if (!terms) return pageWhere(scope);
-  const recent = await pageOfMatches(recentMatches(scope, terms));
-  return recent.nextCursor ? recent : pageOfMatches(allMatches(scope, terms, caller.shopId));
+
+  let page = await pageOfMatches(recentMatches(scope, terms, RECENT_TICKETS));
+  const expectedInMore = (page.items.length * MORE_TICKETS) / RECENT_TICKETS;
+  if (!page.nextCursor && expectedInMore > query.limit)
+    page = await pageOfMatches(recentMatches(scope, terms, MORE_TICKETS));
+  return page.nextCursor ? page : pageOfMatches(allMatches(scope, terms, caller.shopId));
 }

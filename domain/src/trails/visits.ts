@@ -2,6 +2,7 @@ import { pointBetween } from '../geo/between';
 import { distanceM } from '../geo/distance';
 import type { Fix } from '../pings/fix';
 import { DRIFT_M, isCoarse } from '../pings/grading';
+import { PING_INTERVAL_MS } from '../pings/sampling';
 import { isStop, withFullTimes, type Stay } from './stays';
 import { BEST_ACCURACY_M, SITE_M } from './thresholds';
 
@@ -39,7 +40,11 @@ function accuracyOf({ weight }: Visit): number {
 }
 
 function belongsTo(visit: Visit, fix: Fix): boolean {
-  return distanceM(visit, fix) <= Math.max(DRIFT_M, fix.accuracyM ?? 0, accuracyOf(visit));
+  const [fixM, centreM] = [fix.accuracyM ?? 0, accuracyOf(visit)];
+  // A ping sent for time alone comes from a phone that saw no movement, so circles need only touch.
+  const isByTime = fix.at - visit.to >= PING_INTERVAL_MS;
+  const reachM = isByTime ? fixM + centreM : Math.max(fixM, centreM);
+  return distanceM(visit, fix) <= Math.max(DRIFT_M, reachM);
 }
 
 function absorb(visit: Visit, later: Visit): void {

@@ -87,6 +87,17 @@ describe('a parked phone earns no distance', () => {
     expect(traceTrail(fixes).distanceM).toBe(0);
   });
 
+  it.each([90, 150, 300])('indoors, scattered over a circle of %i m', (accuracyM) => {
+    const offM = (turn: number) => 0.7 * accuracyM * Math.sin(turn ** 2);
+    const distances = Array.from({ length: 20 }, (_, day) => {
+      const fixes = parked(0, 240, 0).map((_, step) =>
+        fixAt(step * 2, offM(step + 200 * day), accuracyM, offM(step + 200 * day + 0.5)),
+      );
+      return traceTrail(fixes).distanceM;
+    });
+    expect(Math.max(...distances)).toBe(0);
+  });
+
   it('but a real trip out and back counts', () => {
     const trip = [...driving(20, 0, 2000), fixAt(23.3, 2000), ...driving(23.3, 2000, 0)];
     expect(traceTrail(around(...trip)).distanceM).toBe(4000);

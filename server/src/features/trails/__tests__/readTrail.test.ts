@@ -89,8 +89,8 @@ describe('the job at a stop', () => {
     await admin.createJob(technician, { ...CUSTOMER, scheduledAt: toIso(START + 7 * DAY) });
     const cancelled = await admin.createJob(technician, CUSTOMER);
     await admin.ok('PATCH', `/jobs/${cancelled.id}`, { status: 'cancelled' });
-    const earlier = await admin.createJob(technician, CUSTOMER);
     server.clock.set(at(-1));
+    const earlier = await admin.createJob(technician, CUSTOMER);
     await technician.ok('PATCH', `/jobs/${earlier.id}`, { status: 'done' });
     server.clock.set(at(50));
 

@@ -57,6 +57,11 @@ describe('the demo, started where real data is configured', () => {
     expect(new Set(items.map(({ status }) => status))).toEqual(new Set(JOB_STATUSES));
   });
 
+  it('has a customer to call for each job', async () => {
+    const { items } = await admin.call('GET', '/jobs');
+    for (const job of items) expect(job.customerPhone).toMatch(/^\+4411[34]4960\d{3}$/);
+  });
+
   it('knows the address of each job', async () => {
     for (const { lat, lng, address } of (await admin.call('GET', '/jobs')).items) {
       const found = await admin.call('GET', `/geo/reverse?lat=${lat}&lng=${lng}`);

@@ -6,6 +6,7 @@ import type { Random } from '../random';
 import type { House } from '../town/houses';
 import { TOWN_NAME } from '../town/names';
 import { CENTRE, gap, toPoint, toSpot, type Spot } from '../town/plane';
+import { residentOf } from '../town/residents';
 import type { Town } from '../town/town';
 
 const JOB_TITLES = [
@@ -50,9 +51,11 @@ export class Office {
 
   book(assigneeId: string, at: number, comingFrom: Spot): Promise<Job> {
     if (this.titles.length === 0) this.titles = this.random.shuffle(JOB_TITLES);
-    const { number, street, centre } = this.houseFarFrom(comingFrom);
+    const house = this.houseFarFrom(comingFrom);
+    const { number, street, centre } = house;
     return this.api.createJob({
       title: this.titles.pop() ?? '',
+      customer: residentOf(this.town.houses.indexOf(house)),
       address: `${number} ${street}, ${TOWN_NAME}`,
       ...toPoint(centre),
       assigneeId,

@@ -134,7 +134,13 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   pin: { transform: [{ translateY: -PIN_LIFT }] },
   zoom: { position: 'absolute', top: spacing.md, right: spacing.md, gap: spacing.sm },
-  sheet: { flexGrow: 0, flexShrink: 1, backgroundColor: colors.sheet },
+  sheet: {
+    flexGrow: 0,
+    flexShrink: 1,
+    borderTopWidth: 1,
+    borderColor: colors.panelBorder,
+    backgroundColor: colors.sheet,
+  },
   form: {
     width: '100%',
     maxWidth: layout.columnWidth,

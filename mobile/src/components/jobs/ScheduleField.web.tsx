@@ -16,7 +16,7 @@ const INPUT: CSSProperties = {
   border: 0,
   outline: 0,
   background: 'none',
-  font: '500 16px system-ui, sans-serif',
+  font: '500 16px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, sans-serif',
 };
 
 /** The browser's own input, which knows no zones: its clock time is read in the shop's. */

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { OutboxItem } from '../../api/outbox/outboxDisk';
 import { useFormat } from '../../hooks/useFormat';
+import { useMoney } from '../../hooks/useMoney';
 import { useDismissItem, useRefusedItems } from '../../hooks/useOutbox';
 import { translateSentence } from '../../i18n';
 import { spacing } from '../../theme';
@@ -13,6 +14,7 @@ import { Banner, Button, copyText, Panel, Sheet, Text } from '../common';
 function RefusedItem({ item }: { item: OutboxItem }): ReactElement {
   const { t } = useTranslation(['outbox', 'jobStatus']);
   const format = useFormat();
+  const money = useMoney();
   const dismiss = useDismissItem();
   const { key, change, queuedAt, refusal } = item;
   const [subject, text] =
@@ -30,7 +32,7 @@ function RefusedItem({ item }: { item: OutboxItem }): ReactElement {
         </Text>
       </View>
       <Text selectable>{text}</Text>
-      {!!cost && <Text>{t('cost', { cost })}</Text>}
+      {!!cost && <Text>{t('cost', { cost: money.format(cost) })}</Text>}
       <Banner accent="amber" message={translateSentence(refusal ?? '')} />
       {dismiss.error && <Banner accent="red" message={errorText(dismiss.error)} />}
       <View style={styles.buttons}>

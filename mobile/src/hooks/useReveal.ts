@@ -7,7 +7,7 @@ import { AppState } from 'react-native';
 import { revealUnlockCode } from '../api/tickets.api';
 import { ticketKeys } from './useTickets';
 
-export const SHOWN_MS = MINUTE;
+const SHOWN_MS = MINUTE;
 
 interface State {
   code?: UnlockCode;

@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
   rows: {
     flexGrow: 1,
     paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.xxl,
   },
 });

@@ -1,13 +1,16 @@
 import { deviceName } from '@service-tracking/domain/tickets/describe';
 import type { TicketSummary } from '@service-tracking/domain/tickets/schemas';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme';
 import { ListRow, Text } from '../common';
 import { categoryIcon } from './categories';
 import { TICKET_STATUS_LOOKS } from './ticketStatusLook';
 import { TicketStatusPill } from './TicketStatusPill';
 import { useTicketAge } from './useTicketAge';
+
+/** On a narrower phone, or with larger text, the words need the icon's room. */
+const ICON_FROM_WIDTH = 350;
 
 interface Props {
   ticket: TicketSummary;
@@ -16,10 +19,11 @@ interface Props {
 
 export const TicketRow = memo(function TicketRow({ ticket, onOpen }: Props) {
   const age = useTicketAge(ticket);
+  const { width, fontScale } = useWindowDimensions();
   return (
     <ListRow
       testID="ticket-row"
-      icon={categoryIcon(ticket.category)}
+      icon={width / fontScale >= ICON_FROM_WIDTH ? categoryIcon(ticket.category) : undefined}
       accent={TICKET_STATUS_LOOKS[ticket.status].accent}
       title={ticket.customer.name}
       subtitle={deviceName(ticket)}
@@ -41,7 +45,7 @@ export const TicketRow = memo(function TicketRow({ ticket, onOpen }: Props) {
 });
 
 const styles = StyleSheet.create({
-  state: { alignItems: 'flex-end', gap: spacing.xs, maxWidth: '46%' },
+  state: { alignItems: 'flex-end', gap: spacing.xs, maxWidth: '55%' },
   age: { paddingRight: spacing.xs },
   number: { letterSpacing: 0.8, marginTop: 2 },
 });

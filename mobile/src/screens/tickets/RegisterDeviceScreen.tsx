@@ -39,6 +39,8 @@ export function RegisterDeviceScreen({ navigation }: ScreenProps<'RegisterDevice
     if (customerInDoubt) showToast(t('register.checkCustomer'), 'error');
     navigation.replace('Ticket', { id, registered: true });
   });
+  // An error takes the focus in the order of registering, and the name and e-mail appear late.
+  for (const name of ['phone', 'name', 'email'] as const) form.register(`customer.${name}`);
 
   return (
     <FormProvider {...form}>

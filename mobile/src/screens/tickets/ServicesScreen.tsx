@@ -49,7 +49,10 @@ export function ServicesScreen(): ReactElement {
         <SearchField label={t('list.search')} value={search} onChangeText={setSearch} />
       </View>
       <ChipRow label={t('list.filter')} inset={spacing.lg} wrap={wide}>
-        <Chip label={t('list.all')} selected={!status} onPress={() => setStatus(undefined)} />
+        {/* Shows that a filter is on, when its chip has scrolled out of sight. */}
+        {!wide && (
+          <Chip label={t('list.all')} selected={!status} onPress={() => setStatus(undefined)} />
+        )}
         {TICKET_STATUSES.map((each) => (
           <Chip
             key={each}

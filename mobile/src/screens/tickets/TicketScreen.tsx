@@ -7,6 +7,7 @@ import { Dialog, IconButton, Screen, Section, Text } from '../../components/comm
 import { TicketMessages } from '../../components/messages/TicketMessages';
 import { CustomerRow } from '../../components/tickets/detail/CustomerRow';
 import { DeviceFacts } from '../../components/tickets/detail/DeviceFacts';
+import { LinkedJobs } from '../../components/tickets/detail/LinkedJobs';
 import { RevealLog } from '../../components/tickets/detail/RevealLog';
 import { StatusControls } from '../../components/tickets/detail/StatusControls';
 import { TicketHeading } from '../../components/tickets/detail/TicketHeading';
@@ -70,6 +71,7 @@ function Detail({
       <Section title={t('timeline')}>
         <StatusTimeline steps={stepsOf(ticket)} />
       </Section>
+      <LinkedJobs ticket={ticket} mayAdd={atCounter} />
       <TicketMessages ticket={ticket} />
       {ticket.reveals.length > 0 && <RevealLog reveals={ticket.reveals} />}
       <Dialog

@@ -138,6 +138,6 @@ export function StatusControls({ ticket }: { ticket: Ticket }): ReactElement {
 
 const styles = StyleSheet.create({
   controls: { gap: spacing.sm, marginTop: spacing.xs },
-  others: { flexDirection: 'row', gap: spacing.sm },
-  other: { flex: 1, paddingHorizontal: spacing.sm },
+  others: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  other: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

@@ -1,10 +1,4 @@
-import {
-  mdiEyeOffOutline,
-  mdiEyeOutline,
-  mdiLockOpenVariantOutline,
-  mdiLockOutline,
-  mdiLockPattern,
-} from '@mdi/js';
+import { mdiEyeOutline, mdiLockOpenVariantOutline, mdiLockOutline, mdiLockPattern } from '@mdi/js';
 import type { Ticket } from '@service-tracking/domain/tickets/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +7,7 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useReveal } from '../../../hooks/useReveal';
 import { spacing } from '../../../theme';
 import { errorText } from '../../../utils/errorText';
-import { Banner, Button, ListRow, Text } from '../../common';
+import { Banner, Button, Dialog, ListRow, Text } from '../../common';
 import { PatternPicture } from '../../pattern/PatternPicture';
 
 const ICONS = { none: mdiLockOpenVariantOutline, pin: mdiLockOutline, pattern: mdiLockPattern };
@@ -38,22 +32,35 @@ export function UnlockCodeRow({
       <ListRow
         {...row}
         accent="amber"
-        subtitle={t(code ? 'unlock.hidesSoon' : 'unlock.logged')}
+        subtitle={t('unlock.logged')}
         trailing={
           <Button
             compact
             variant="secondary"
-            icon={code ? mdiEyeOffOutline : mdiEyeOutline}
-            label={t(code ? 'unlock.hide' : 'unlock.reveal')}
+            icon={mdiEyeOutline}
+            label={t('unlock.reveal')}
             busy={busy}
-            disabled={!online && !code}
-            onPress={code ? hide : reveal}
+            disabled={!online}
+            onPress={reveal}
           />
         }
       />
-      <View aria-live="polite">
-        {code && (
-          <View style={[styles.result, styles.code]}>
+      {error !== undefined && (
+        <View style={styles.failure}>
+          <Banner accent="red" message={errorText(error)} />
+        </View>
+      )}
+      {code && (
+        <Dialog
+          visible
+          icon={ICONS[code.unlockType]}
+          accent="amber"
+          title={t(`unlock.types.${code.unlockType}`)}
+          message={t('unlock.hidesSoon')}
+          closeLabel={t('unlock.hide')}
+          onClose={hide}
+        >
+          <View style={styles.code}>
             {code.unlockType === 'pattern' ? (
               <PatternPicture pattern={code.unlockValue} size={210} />
             ) : (
@@ -62,20 +69,15 @@ export function UnlockCodeRow({
               </Text>
             )}
           </View>
-        )}
-        {error !== undefined && (
-          <View style={styles.result}>
-            <Banner accent="red" message={errorText(error)} />
-          </View>
-        )}
-      </View>
+        </Dialog>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  result: { paddingHorizontal: 14, paddingBottom: spacing.lg },
-  code: { alignItems: 'center' },
+  failure: { paddingHorizontal: 14, paddingBottom: 14 },
+  code: { alignItems: 'center', paddingTop: spacing.sm },
   // Tells 0 from O, and l from I.
   pin: {
     maxWidth: '100%',

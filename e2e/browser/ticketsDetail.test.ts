@@ -1,0 +1,234 @@
+import type { Page } from 'playwright-core';
+import { expect, test } from 'vitest';
+import { openApp, serverForFile } from './support';
+import {
+  advanceTicket,
+  button,
+  createTicket,
+  dialogButton,
+  dialogClosed,
+  field,
+  goOffline,
+} from './support/counter';
+
+const server = await serverForFile();
+
+async function openTicket(fields = {}, status = 'received') {
+  const team = await server.createTeam();
+  const { id } = await createTicket(team.admin, fields);
+  await advanceTicket(team.admin, id, status);
+  const page = await openApp(server, { as: team.counter, path: `tickets/${id}` });
+  await page.getByTestId('ticket-heading').waitFor();
+  return { ...team, id, page, stored: () => team.admin.ok('GET', `/tickets/${id}`) };
+}
+
+const showsStatus = (page: Page, status: string) =>
+  page.getByTestId('ticket-heading').getByText(status, { exact: true }).waitFor();
+
+test('check 5: Reveal shows the pattern to a counter user, and is logged', async () => {
+  const { page, admin, counter, id, stored } = await openTicket({
+    unlockType: 'pattern',
+    unlockValue: '1478',
+  });
+  const pattern = page.getByRole('img', {
+    name: 'Pattern: Top left, Middle left, Bottom left, Bottom middle',
+  });
+  expect(await pattern.count()).toBe(0);
+  await button(page, 'Reveal').click();
+  await pattern.waitFor();
+  expect((await stored()).reveals).toMatchObject([{ staffId: counter.id }]);
+
+  const owner = await openApp(server, { as: admin, path: `tickets/${id}` });
+  await owner.getByTestId('reveal').getByText('A counter').waitFor();
+});
+
+test('a PIN of 0012 is revealed as 0012, and hides again', async () => {
+  const { page } = await openTicket({ unlockType: 'pin', unlockValue: '0012' });
+  await button(page, 'Reveal').click();
+  await page.getByText('0012', { exact: true }).waitFor();
+  await button(page, 'Hide').click();
+  await page.getByText('0012', { exact: true }).waitFor({ state: 'detached' });
+});
+
+test('a code that is typed or revealed never reaches the disk', async () => {
+  const { page } = await openTicket();
+  await button(page, 'Edit ticket').click();
+  await field(page, 'PIN or password').fill('open sesame');
+  await button(page, 'Save').click();
+  await button(page, 'Reveal').click();
+  await page.getByText('open sesame').waitFor();
+  await button(page, 'Hide').click();
+  await button(page, 'Move to Diagnosing').click();
+  await page.waitForFunction(() => localStorage.queryCache?.includes('"status":"diagnosing"'));
+  expect(await page.evaluate(() => JSON.stringify([localStorage, history.state]))).not.toContain(
+    'sesame',
+  );
+});
+
+test('check 12: on a delivered ticket the status control is disabled', async () => {
+  const { page, stored } = await openTicket({}, 'ready');
+  await button(page, 'Deliver').click();
+  await page.getByRole('dialog', { name: 'Hand the device to Işık Kaya?' }).waitFor();
+  expect((await stored()).status).toBe('ready');
+  await dialogButton(page, 'Deliver').click();
+  await showsStatus(page, 'Delivered');
+
+  const controls = page.getByRole('group', { name: 'Change status' }).getByRole('button');
+  expect(await controls.allInnerTexts()).toEqual(['Change status']);
+  expect(await controls.isDisabled()).toBe(true);
+  expect(await button(page, 'Add work entry').or(button(page, 'Edit ticket')).count()).toBe(0);
+  expect(await button(page, 'Print slip').isEnabled()).toBe(true);
+});
+
+test('a step back needs a reason, which goes on the timeline; cancelling does not', async () => {
+  const { page } = await openTicket({}, 'repairing');
+  await button(page, 'Step back').click();
+  await dialogButton(page, 'Step back').click();
+  await page.getByText('Say why the ticket goes back').waitFor();
+  await field(page, 'Reason').fill('The board is damaged too');
+  await dialogButton(page, 'Step back').click();
+  await showsStatus(page, 'Awaiting approval');
+  await page.getByRole('listitem').getByText('The board is damaged too').waitFor();
+
+  await dialogClosed(page);
+  await button(page, 'Cancel ticket').click();
+  expect(await field(page, 'Reason (optional)').inputValue()).toBe('');
+  await dialogButton(page, 'Cancel ticket').click();
+  await showsStatus(page, 'Cancelled');
+});
+
+test('two people move one ticket at once: one wins and one is told', async () => {
+  const { page, admin, id, stored } = await openTicket();
+  await page.route('**/status', async (route) => {
+    await advanceTicket(admin, id, 'diagnosing');
+    await route.continue();
+  });
+  await button(page, 'Move to Diagnosing').click();
+  await page.getByRole('group', { name: 'Change status' }).getByRole('alert').waitFor();
+  await showsStatus(page, 'Diagnosing');
+  expect((await stored()).statusChanges).toMatchObject([{ byStaffId: admin.id }]);
+});
+
+test("a correction keeps the unlock code, and a colleague's change to another field", async () => {
+  const { page, admin, id, stored } = await openTicket({
+    unlockType: 'pin',
+    unlockValue: '0012',
+    estimate: '80',
+  });
+  await button(page, 'Edit ticket').click();
+  await field(page, 'Model').fill('6');
+  await field(page, 'Estimated price').fill('');
+  await admin.ok('PATCH', `/tickets/${id}`, { serial: 'SN1' });
+  await button(page, 'Save').click();
+  await page.getByText('Fairphone 6').first().waitFor({ state: 'attached' });
+  expect(await stored()).toMatchObject({
+    model: '6',
+    serial: 'SN1',
+    estimate: null,
+    unlockType: 'pin',
+  });
+
+  await button(page, 'Edit ticket').click();
+  await button(page, 'Replace or remove it').click();
+  await button(page, 'Save').click();
+  await page.getByText('No unlock code').waitFor();
+
+  await button(page, 'Edit customer').click();
+  await field(page, 'Customer e-mail (optional)').fill('kaya@example.com');
+  await dialogButton(page, 'Save').click();
+  await page.getByText('kaya@example.com').waitFor();
+});
+
+test('work is internal unless ticked, and waits as pending while offline', async () => {
+  const { page, stored } = await openTicket();
+  await button(page, 'Add work entry').click();
+  await field(page, 'Work done').fill('Opened the <b>case</b>');
+  await dialogButton(page, 'Save').click();
+  await page.getByTestId('work-entry').getByText('A counter').waitFor();
+
+  await goOffline(page);
+  await button(page, 'Add work entry').click();
+  await field(page, 'Work done').fill('New screen');
+  await field(page, 'Cost (optional)').fill('1.234,56');
+  await page.getByRole('checkbox', { name: 'Visible to customer' }).click();
+  await dialogButton(page, 'Save').click();
+  await page.getByTestId('work-entry').getByText('Pending').waitFor();
+
+  await page.context().setOffline(false);
+  await page.getByText('Pending').waitFor({ state: 'detached' });
+  expect(await page.getByTestId('work-entry').count()).toBe(2);
+  expect((await stored()).workEntries).toMatchObject([
+    { text: 'Opened the <b>case</b>', cost: null, visibleToCustomer: false },
+    { text: 'New screen', cost: '1234.56', visibleToCustomer: true },
+  ]);
+});
+
+test('a technician can read a linked ticket and add work, until the job is reassigned', async () => {
+  const { admin, technician } = await server.createTeam();
+  const { id } = await createTicket(admin, { unlockType: 'pin', unlockValue: '0012' });
+  const job = await admin.createJob(technician, { ticketId: id });
+  const page = await openApp(server, { as: technician, path: `tickets/${id}` });
+  await button(page, 'Add work entry').waitFor();
+  const forbidden = /^(Reveal|Move to|Cancel ticket|Edit|Resend|Add field job)/;
+  expect(await page.getByRole('button', { name: forbidden }).count()).toBe(0);
+
+  await page.waitForFunction(() => localStorage.queryCache?.includes('Cracked screen'));
+  await admin.ok('PATCH', `/jobs/${job.id}`, {
+    assigneeId: (await admin.addStaff('technician')).id,
+  });
+  await page.reload();
+  await page.getByText('This could not be loaded').waitFor();
+  expect(await page.getByText('Cracked screen').count()).toBe(0);
+});
+
+test('saving a correction that changes nothing is no error', async () => {
+  const { page } = await openTicket();
+  await button(page, 'Edit ticket').click();
+  await button(page, 'Save').click();
+  await page.getByText('Changes saved').waitFor();
+});
+
+test('a ticket opens its job, and starts a new one that is linked to it', async () => {
+  const { page, admin, technician, id, stored } = await openTicket();
+  const job = await admin.createJob(technician, { ticketId: id });
+  await page.reload();
+  await page.getByRole('button', { name: /^Boiler repair/ }).click();
+  await page.waitForURL(`**/jobs/${job.id}`);
+  await button(page, 'Back').click();
+  await button(page, 'Add field job').click();
+  await page.getByRole('heading', { name: 'New job' }).waitFor();
+  await page
+    .getByRole('main')
+    .getByText((await stored()).trackingNo)
+    .filter({ visible: true })
+    .waitFor();
+});
+
+test('a queued work entry meets a delivered ticket; two job updates wait behind it', async () => {
+  const { admin, technician } = await server.createTeam();
+  const { id, trackingNo } = await createTicket(admin);
+  const job = await admin.createJob(technician, { ticketId: id });
+  const page = await openApp(server, { as: technician, path: `jobs/${job.id}` });
+  await page.getByRole('button', { name: `Ticket ${trackingNo}` }).click();
+  await button(page, 'Add work entry').click();
+  await goOffline(page);
+  await field(page, 'Work done').fill('Soldered the charging port');
+  await dialogButton(page, 'Save').click();
+  await page.getByTestId('work-entry').getByText('Pending').waitFor();
+  await button(page, 'Back').click();
+  await page.getByRole('button', { name: 'Mark En route' }).click();
+  await page.getByRole('button', { name: 'Mark On site' }).click();
+
+  await advanceTicket(admin, id, 'delivered');
+  await page.context().setOffline(false);
+  await expect
+    .poll(async () => Object.keys((await admin.ok('GET', `/jobs/${job.id}`)).movedAt).sort(), {
+      timeout: 20_000,
+    })
+    .toEqual(['assigned', 'en_route', 'on_site']);
+  await button(page, 'Review').click();
+  const refused = page.getByRole('dialog', { name: 'Not synced' });
+  await refused.getByText('Soldered the charging port').waitFor();
+  await refused.getByText('This ticket is already delivered or cancelled').waitFor();
+  expect((await admin.ok('GET', `/tickets/${id}`)).workEntries).toEqual([]);
+});

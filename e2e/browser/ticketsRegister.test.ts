@@ -1,0 +1,211 @@
+import { DAY } from '@service-tracking/domain/common/time';
+import type { Page } from 'playwright-core';
+import { expect, test } from 'vitest';
+import { openApp, serverForFile, startTestServer, type AppOptions } from './support';
+import {
+  button,
+  createTicket,
+  dialogButton,
+  dialogClosed,
+  dragMouse,
+  field,
+  fillDevice,
+  fillNewCustomer,
+  goOffline,
+  openPad,
+  saveRegistration,
+} from './support/counter';
+
+const server = await serverForFile();
+
+async function openForm(options: AppOptions = {}) {
+  const { counter } = await server.createTeam();
+  const page = await openApp(server, { as: counter, path: 'register', ...options });
+  return { counter, page };
+}
+
+const errorOf = (page: Page, name: string) =>
+  field(page, name).evaluate(
+    (input) => document.getElementById(input.getAttribute('aria-describedby')!)?.textContent,
+  );
+
+/** The next ticket reaches the server, and its reply never comes back. */
+const loseNextReply = (page: Page) =>
+  page.route(
+    `${server.url}/tickets`,
+    async (route) => {
+      await route.fetch();
+      await route.abort('timedout');
+    },
+    { times: 1 },
+  );
+
+test('check 2: a new customer and a fault make a received ticket with two messages', async () => {
+  // The number is local to the Turkish shop, whatever the device is set to.
+  const { counter, page } = await openForm({ locale: 'en-US' });
+  await fillNewCustomer(page);
+  await fillDevice(page);
+  await field(page, 'Accessories received').fill('charger ,3,5 mm cable;  case,');
+  const ticket = await counter.ok('GET', `/tickets/${await saveRegistration(page)}`);
+
+  expect(ticket).toMatchObject({
+    status: 'received',
+    trackingNo: expect.stringMatching(/^[2-9A-HJ-NP-Z]{8}$/),
+    customer: { name: 'Işık Kaya', phone: '+905012345678' },
+    accessories: ['charger', '3,5 mm cable', 'case'],
+  });
+  expect(ticket.notifications.map(({ channel }) => channel).sort()).toEqual(['email', 'sms']);
+  await page.getByRole('dialog').getByText(ticket.trackingNo).waitFor();
+
+  await dialogButton(page, 'Print slip').click();
+  await page.waitForURL(`**/slip/${ticket.id}`);
+  await button(page, 'Back').click();
+  await page.getByTestId('ticket-heading').getByText('Received').waitFor();
+  await button(page, 'Back').click();
+  await page.getByTestId('ticket-row').getByText(ticket.trackingNo).waitFor();
+});
+
+test('check 3: a known phone, pasted with brackets and direction marks, fills in the customer', async () => {
+  const { counter, page } = await openForm();
+  const first = await createTicket(counter);
+  await field(page, 'Customer phone').fill('\u202a+90 (501) 234-56-78\u202c');
+  await page.getByTestId('matched-customer').getByText('Işık Kaya').waitFor();
+  await fillDevice(page);
+  const second = await counter.ok('GET', `/tickets/${await saveRegistration(page)}`);
+  expect(second.customerId).toBe(first.customerId);
+});
+
+test('check 4: a pattern of 3 dots is rejected with "Use at least 4 dots"', async () => {
+  const { counter, page } = await openForm();
+  await fillNewCustomer(page);
+  await fillDevice(page);
+  const place = await openPad(page);
+  await dragMouse(page, [...'123'].map(place));
+  await button(page, 'Top right, number 3').waitFor();
+  await dialogButton(page, 'Save').click();
+  await page.getByRole('alert').getByText('Use at least 4 dots').waitFor();
+
+  // A new stroke starts afresh, and takes in the dots that it crosses.
+  await dragMouse(page, [...'1793'].map(place));
+  await dialogButton(page, 'Save').click();
+  await dialogClosed(page);
+  const code = await counter.ok('POST', `/tickets/${await saveRegistration(page)}/reveal`);
+  expect(code).toEqual({ unlockType: 'pattern', unlockValue: '1478963' });
+});
+
+test('a pattern can be drawn by finger, tapped, or typed in from the keyboard', async () => {
+  const { page } = await openForm({ hasTouch: true });
+  const place = await openPad(page);
+  const screen = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) =>
+    screen.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await touch('touchStart', place('9'));
+  for (const dot of '632') await touch('touchMove', place(dot));
+  // A finger that lifts at speed is a fling to Chromium, which then ignores the next tap.
+  await page.waitForTimeout(300);
+  await touch('touchEnd');
+  await button(page, 'Top middle, number 4').waitFor();
+
+  await dialogButton(page, 'Clear').click();
+  await button(page, 'Top left').tap();
+  await button(page, 'Top right').tap();
+  await button(page, 'Centre').click();
+  await button(page, 'Bottom left').press('Enter');
+  await dialogButton(page, 'Save').click();
+  const spoken = 'Pattern: Top left, Top middle, Top right, Centre, Bottom left';
+  await page.getByRole('img', { name: spoken }).waitFor();
+});
+
+test('errors stand beside their fields, and the first takes the focus', async () => {
+  const { page } = await openForm();
+  await fillNewCustomer(page);
+  await field(page, 'Customer e-mail (optional)').fill('isik@');
+  await field(page, 'Estimated price').fill('a lot');
+  await button(page, 'Save').click();
+  await page.getByText('Enter a valid e-mail').waitFor();
+  expect(await errorOf(page, 'Reported fault')).toBe('Required');
+  expect(await errorOf(page, 'Estimated price')).toBe('Enter an amount, such as 12.50');
+  await expect.poll(() => page.locator(':focus').getAttribute('aria-label')).toMatch(/e-mail/);
+});
+
+test.each([
+  ['en-GB', /^Read as TRY\s1,234\.00$/, '1234.00'],
+  ['de-DE', /^Read as 1,234\sTRY$/, '1.234'],
+])(
+  '1,234 as a price follows the locale %s, and the form shows how it was read',
+  async (locale, shown, stored) => {
+    const { counter, page } = await openForm({ locale });
+    await fillNewCustomer(page);
+    await fillDevice(page);
+    for (const typed of ['12,50', '12,5', '12.50']) {
+      await field(page, 'Estimated price').fill(typed);
+      expect(await errorOf(page, 'Estimated price')).toMatch(/\s12[.,]50/);
+    }
+    await field(page, 'Estimated price').fill('1,234');
+    await page.getByText(shown).waitFor();
+    const { estimate } = await counter.ok('GET', `/tickets/${await saveRegistration(page)}`);
+    expect(Number(estimate)).toBe(Number(stored));
+  },
+);
+
+test('Save is tapped again after a time-out: one ticket, with what was edited meanwhile', async () => {
+  const { counter, page } = await openForm();
+  await fillNewCustomer(page);
+  await fillDevice(page);
+  await loseNextReply(page);
+  await button(page, 'Save').click();
+  await page.getByText('The server cannot be reached').waitFor();
+  await field(page, 'Serial or IMEI').fill('356938035643809');
+
+  const ticket = await counter.ok('GET', `/tickets/${await saveRegistration(page)}`);
+  expect((await counter.ok('GET', '/tickets')).items).toHaveLength(1);
+  expect(ticket.notifications).toHaveLength(2);
+  expect(ticket).toMatchObject({ fault: 'Does not charge', serial: '356938035643809' });
+});
+
+test('a customer edited after a time-out is flagged, since the first save stands', async () => {
+  const { page } = await openForm();
+  await fillNewCustomer(page);
+  await fillDevice(page);
+  await loseNextReply(page);
+  await button(page, 'Save').click();
+  await page.getByText('The server cannot be reached').waitFor();
+  await fillNewCustomer(page, '0501 234 56 79');
+  await saveRegistration(page);
+  await page.getByText('Check the customer on this ticket').waitFor();
+});
+
+test('going offline disables Save, and neither that nor Back loses what was typed', async () => {
+  const { page } = await openForm();
+  await fillNewCustomer(page);
+  await fillDevice(page);
+  await goOffline(page);
+  expect(await button(page, 'Save').isDisabled()).toBe(true);
+  await button(page, 'Back').click();
+  await dialogButton(page, 'Keep editing').click();
+  await page.context().setOffline(false);
+  await saveRegistration(page);
+  await page.getByText('Does not charge').waitFor();
+});
+
+test('an expired plan shows its prompt on Save, and then in place of the form', async ({
+  onTestFinished,
+}) => {
+  const own = await startTestServer();
+  onTestFinished(own.close);
+  const page = await openApp(own, { as: await own.createShop(), path: 'register' });
+  await fillNewCustomer(page);
+  await fillDevice(page);
+  own.clock.advance(15 * DAY);
+  await button(page, 'Save').click();
+  await page.getByRole('dialog', { name: 'The plan has expired' }).waitFor();
+  await dialogButton(page, 'Close').click();
+  await dialogClosed(page);
+  expect(await field(page, 'Reported fault').inputValue()).toBe('Does not charge');
+
+  await button(page, 'Back').click();
+  await dialogButton(page, 'Discard').click();
+  await button(page, 'Register device').last().click();
+  await page.getByRole('dialog', { name: 'The plan has expired' }).waitFor();
+  expect(page.url()).toMatch(/services$/);
+});

@@ -4,6 +4,7 @@ import type { Ticket, TicketSummary } from '@service-tracking/domain/tickets/sch
 import {
   keepPreviousData,
   useInfiniteQuery,
+  useQueries,
   useQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
@@ -21,6 +22,7 @@ export type TicketPages = InfiniteData<Page<TicketSummary>>;
 
 /** Brings in what colleagues have done meanwhile. */
 const REFRESH_MS = MINUTE;
+const AHEAD_FRESH_MS = 10 * MINUTE;
 const SENDING_REFRESH_MS = 3 * SECOND;
 
 const rowsOf = ({ pages }: TicketPages): TicketSummary[] => pages.flatMap(({ items }) => items);
@@ -40,13 +42,24 @@ export function useTickets(filter: TicketFilter): UseInfiniteQueryResult<TicketS
   });
 }
 
+const ticketQuery = (id: string) => ({
+  queryKey: ticketKeys.one(id),
+  queryFn: () => getTicket(id),
+});
+
 export function useTicket(id: string): UseQueryResult<Ticket> {
   return useQuery({
-    queryKey: ticketKeys.one(id),
-    queryFn: () => getTicket(id),
+    ...ticketQuery(id),
     refetchInterval: ({ state }) =>
       state.data?.notifications.some((message) => message.state === 'queued')
         ? SENDING_REFRESH_MS
         : REFRESH_MS,
+  });
+}
+
+/** Puts tickets in the cache before anyone opens them. */
+export function useTicketsAhead(ids: string[]): void {
+  useQueries({
+    queries: [...new Set(ids)].map((id) => ({ ...ticketQuery(id), staleTime: AHEAD_FRESH_MS })),
   });
 }

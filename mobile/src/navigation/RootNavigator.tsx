@@ -30,15 +30,13 @@ import { SignedInFrame } from './SignedInFrame';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-const JobFormScreen = lazyScreen(
-  async () => (await import('../screens/jobs/JobFormScreen')).JobFormScreen,
-);
 const SlipScreen = lazyScreen(async () => (await import('../screens/slip/SlipScreen')).SlipScreen);
 
-const ticketScreens = () => import('../screens/tickets/deferred');
-const TicketScreen = lazyScreen(async () => (await ticketScreens()).TicketScreen);
-const EditTicketScreen = lazyScreen(async () => (await ticketScreens()).EditTicketScreen);
-const RegisterDeviceScreen = lazyScreen(async () => (await ticketScreens()).RegisterDeviceScreen);
+const deferredScreens = () => import('./deferredScreens');
+const JobFormScreen = lazyScreen(async () => (await deferredScreens()).JobFormScreen);
+const TicketScreen = lazyScreen(async () => (await deferredScreens()).TicketScreen);
+const EditTicketScreen = lazyScreen(async () => (await deferredScreens()).EditTicketScreen);
+const RegisterDeviceScreen = lazyScreen(async () => (await deferredScreens()).RegisterDeviceScreen);
 
 // Every screen draws its own header.
 const screenOptions = { headerShown: false };
@@ -58,7 +56,7 @@ function SignedOutStack(): ReactElement {
 function SignedInStack(): ReactElement {
   const { role } = useIdentity().staff;
   // Fetched ahead, so that a saved ticket opens offline. A failure shows when one is opened.
-  useEffect(() => void ticketScreens().catch(() => {}), []);
+  useEffect(() => void deferredScreens().catch(() => {}), []);
   return (
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Tabs" component={RoleTabs} />

@@ -8,6 +8,8 @@ import { Banner } from '../components/common';
 import { NotSynced } from '../components/outbox/NotSynced';
 import { RoleChangeNotice } from '../components/shift/RoleChangeNotice';
 import { SharingBanner } from '../components/shift/SharingBanner';
+import { LinkedTicketsAhead } from '../components/tickets/LinkedTicketsAhead';
+import { useIdentity } from '../hooks/useIdentity';
 import { useIdentityRefresh } from '../hooks/useIdentityRefresh';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useJobStream } from '../hooks/useJobStream';
@@ -16,6 +18,7 @@ import { useOutboxReplay } from '../hooks/useOutboxReplay';
 /** What stands above every signed-in screen. */
 export function SignedInFrame({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
+  const { role } = useIdentity().staff;
   const online = useIsOnline();
   useIdentityRefresh();
   useJobStream();
@@ -44,6 +47,7 @@ export function SignedInFrame({ children }: { children: ReactNode }): ReactEleme
       </View>
       <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
       <PlanPrompt />
+      {role === 'technician' && <LinkedTicketsAhead />}
     </>
   );
 }

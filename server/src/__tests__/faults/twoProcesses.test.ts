@@ -1,6 +1,7 @@
 import { MINUTE } from '@service-tracking/domain/common/time';
 import pg from 'pg';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { startGateway } from '../../features/messages/__tests__/receivers';
 import { phonesOnShift, signUp, startLoad, upload } from '../support/pingLoad';
 import { TestClient } from '../support/testClient';
 import { buildProgram, runProgram } from '../support/testProgram';
@@ -69,6 +70,26 @@ describe.skipIf(!POSTGRES)('two processes on one PostgreSQL', { timeout: 120_000
     expect(
       await query('select count(*)::int as n from pings union select sum(ping_count) from shifts'),
     ).toEqual([{ n: String(outcomes.length) }]);
+  });
+
+  test('no message goes out twice', async () => {
+    const gateway = await startGateway();
+    const held = [];
+    gateway.answer = (response) => held.push(response);
+    const { urls, admin, query } = await startPair({ SMS_GATEWAY_URL: gateway.url });
+    await Promise.all(
+      Array.from({ length: 80 }, (_, n) => createTicket(admin.through(urls[n % 2]))),
+    );
+
+    // One process has 20 on their way at most, so both are sending by now.
+    await expect.poll(() => held.length, { timeout: 15_000 }).toBeGreaterThan(20);
+    gateway.answer = (response) => response.end();
+    held.forEach(gateway.answer);
+    const unsent = () => query(`select id from notifications where state <> 'sent'`);
+    await expect.poll(unsent, { timeout: 30_000, interval: 200 }).toEqual([]);
+
+    const bodies = gateway.received.map(({ body }) => body);
+    expect([bodies.length, new Set(bodies).size]).toEqual([80, 80]);
   });
 
   test('they share each limit', async () => {

@@ -26,13 +26,16 @@ function recentMatches(scope: SQL | undefined, terms: SearchTerms, depth: number
       or (select ${ofCustomer} from ${customers} where ${customers.id} = ${tickets.customerId})`;
 }
 
-/** Quick for a rare word, since it reads every match and nothing else. */
+/**
+ * Quick for a rare word, since it reads every match and nothing else. The array keeps the planner
+ * from joining some thousand customers to all tickets by a full scan.
+ */
 function allMatches(scope: SQL | undefined, terms: SearchTerms, shopId: string): SQL {
   return sql`
     select id, created_at from ${tickets} where ${scope} and ${terms.ofTicket}
     union
-    select id, created_at from ${tickets} where ${scope} and customer_id in
-      (select id from ${customers} where ${customers.shopId} = ${shopId} and ${terms.ofCustomer})`;
+    select id, created_at from ${tickets} where ${scope} and customer_id = any(array(
+      select id from ${customers} where ${customers.shopId} = ${shopId} and ${terms.ofCustomer}))`;
 }
 
 export async function listTickets(

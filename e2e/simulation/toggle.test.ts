@@ -191,6 +191,27 @@ describe('on shift', () => {
     expect(phone.session).toMatchObject({ status: 'signedOut', endReason: 'removed' });
   });
 
+  test('the technician is removed while pings of an ended shift wait', async () => {
+    phone.network.fate = 'offline';
+    await world.drive(phone, 3, 1000);
+    await phone.goOffShift();
+    expect([...phone.disk.values()].join()).toContain('"lat"');
+
+    await admin.ok('DELETE', `/staff/${technician.id}`);
+    await phone.reconnect();
+    await expect.poll(() => [...phone.disk.values()].join()).not.toContain('"lat"');
+  });
+
+  test('the system cannot say for a while whether location is permitted', async () => {
+    const before = (await stored()).pings.length;
+    phone.permissionUnreadable = true;
+    await world.drive(phone, 3, 1000);
+    phone.permissionUnreadable = false;
+    await phone.reconnect();
+    await world.drive(phone, 1, 2000);
+    expect([phone.service, (await stored()).pings.length]).toEqual(['running', before + 4]);
+  });
+
   test('the role changes while pings wait', async () => {
     phone.network.fate = 'offline';
     await world.drive(phone, 3, 1000);

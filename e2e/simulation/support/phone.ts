@@ -31,6 +31,7 @@ export class Phone {
   sleptMs = 0;
   inFront = false;
   keychainLocked = false;
+  permissionUnreadable = false;
   diskFull = false;
   locationOn = true;
   permission: 'granted' | 'denied' = 'granted';

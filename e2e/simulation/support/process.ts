@@ -49,10 +49,13 @@ export class Process {
       if (phone.keychainLocked) throw new Error('User interaction is not allowed');
       return keychain;
     };
-    const permission = () => ({
-      granted: phone.permission === 'granted',
-      android: { accuracy: phone.precise ? 'fine' : 'coarse' },
-    });
+    const permission = () => {
+      if (phone.permissionUnreadable) throw new Error('The system did not answer');
+      return {
+        granted: phone.permission === 'granted',
+        android: { accuracy: phone.precise ? 'fine' : 'coarse' },
+      };
+    };
     const adapter = native((config) => phone.network.send(config));
 
     return {

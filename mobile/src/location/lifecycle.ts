@@ -74,6 +74,13 @@ export class Lifecycle {
     await this.ledger.update((state) => discard(state, (shift) => isFinished(shift, moment)));
   }
 
+  /** Someone who was removed can never deliver their earlier shifts. `review` ends an open one. */
+  forget(staffId: string): Promise<void> {
+    return this.ledger.update((state) =>
+      discard(state, (shift) => shift.staffId === staffId && shift.end !== null),
+    );
+  }
+
   private async open(staffId: string): Promise<void> {
     const { now } = await this.clock.read();
     if (!(await this.startCapture())) return;
@@ -122,7 +129,9 @@ export class Lifecycle {
     if (identity.staff.role !== 'technician') return 'role_changed';
     if ((await this.clock.peek()).since(shift.startedAt) >= MAX_SHIFT_MS) return 'time_limit';
 
-    const access = await permissions.read();
+    // Not knowing is no reason to stop, or to drop the fixes that have just come.
+    const access = await permissions.read().catch(() => null);
+    if (!access) return null;
     useShiftStatus.setState(access);
     // Location that is switched off can come back by itself. A permission cannot.
     return access.obstacle && access.obstacle !== 'location_off' ? 'permission_lost' : null;

@@ -9,10 +9,11 @@ import { useShiftStatus } from './shiftStatus';
 
 capture.deliverTo((readings) => sharing.receive(readings));
 
-useSessionStore.subscribe(({ identity }, before) => {
+useSessionStore.subscribe(({ identity, endReason }, before) => {
   const [staff, staffBefore] = [identity?.staff, before.identity?.staff];
   if (staff?.id === staffBefore?.id && staff?.role === staffBefore?.role) return;
   if (staff?.id !== staffBefore?.id) useShiftStatus.setState(useShiftStatus.getInitialState());
+  if (staffBefore && endReason === 'removed') void sharing.forget(staffBefore.id);
   void sharing.resume();
 });
 

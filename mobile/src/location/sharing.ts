@@ -75,6 +75,11 @@ class Sharing {
     );
   }
 
+  /** The user has been removed from their shop, or has deleted their account. */
+  forget(staffId: string): Promise<void> {
+    return this.respond(() => this.lifecycle.forget(staffId));
+  }
+
   /** Time has passed. */
   check(): Promise<void> {
     return this.respond(async () => {

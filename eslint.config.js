@@ -44,6 +44,16 @@ export default defineConfig(
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
+  {
+    files: ['domain/**', 'mobile/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: "The phones' JavaScript engine, Hermes, lacks it." },
+      ],
+    },
+  },
 
   layer(['domain/**'], ['node:*', 'react*', 'expo*', ...folders('server'), ...OUTSIDE_SERVER]),
 

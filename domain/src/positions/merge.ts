@@ -40,3 +40,11 @@ export function withSnapshot(known: KnownPositions | null, snapshot: Positions):
   });
   return { asOf, heardAt: Math.max(asOf, known?.heardAt ?? 0), rows: Object.fromEntries(rows) };
 }
+
+export function withoutPositionsBefore(known: KnownPositions, cutoff: number): KnownPositions {
+  const rows = Object.values(known.rows).map((row) => {
+    const isOld = row.position !== null && Date.parse(row.position.at) < cutoff;
+    return [row.staffId, isOld ? { ...row, position: null, stillSince: null } : row] as const;
+  });
+  return { ...known, rows: Object.fromEntries(rows) };
+}

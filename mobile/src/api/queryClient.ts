@@ -17,7 +17,7 @@ declare module '@tanstack/react-query' {
 }
 
 const CACHE_KEY = 'queryCache';
-const MAX_AGE_MS = 7 * DAY;
+export const MAX_AGE_MS = 7 * DAY;
 const MAX_RETRIES = 2;
 
 /** Android reads at most 2 MB as one value, and a character takes up to 3 bytes. */

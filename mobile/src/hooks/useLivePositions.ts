@@ -1,8 +1,13 @@
 import { toIso } from '@service-tracking/domain/common/time';
-import type { KnownPositions } from '@service-tracking/domain/positions/merge';
+import {
+  withoutPositionsBefore,
+  type KnownPositions,
+} from '@service-tracking/domain/positions/merge';
+import { RETENTION_MS } from '@service-tracking/domain/shifts/limits';
 import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { feedPositions } from '../api/livePositions';
+import { MAX_AGE_MS } from '../api/queryClient';
 import { serverNow, setServerTime } from '../store/clock';
 import { createPositionsStore, type PositionsStore } from '../store/positionsStore';
 import { useIsForeground } from './useIsForeground';
@@ -41,7 +46,9 @@ export function useLivePositions(): PositionsStore {
         const { known } = store.getState();
         if (!known) return;
         const clocks = { serverTime: toIso(serverNow()), deviceTime: Date.now() };
-        queryClient.setQueryData<Saved>(SAVED_KEY, { known, ...clocks });
+        // No position may pass its 30 days while the copy lies on disk.
+        const kept = withoutPositionsBefore(known, serverNow() + MAX_AGE_MS - RETENTION_MS);
+        queryClient.setQueryData<Saved>(SAVED_KEY, { known: kept, ...clocks });
       },
     });
   }, [foreground, queryClient, store]);

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { toIso } from '../../common/time';
-import { withRow, withSnapshot } from '../merge';
+import { withoutPositionsBefore, withRow, withSnapshot } from '../merge';
 import { NOW, row } from './rows';
 
 const snapshot = (second, ...technicians) => ({
@@ -52,4 +52,11 @@ describe('a newer snapshot', () => {
     const restored = withSnapshot(known, snapshot(600, row('ana', { revision: 3 })));
     expect(restored.rows.ana.revision).toBe(3);
   });
+});
+
+it('drops the positions from before a time, and keeps their technicians', () => {
+  const seenAt = (time) => ({ position: { lat: 1, lng: 1, accuracyM: 5, at: toIso(time) } });
+  const [ana, ben] = [row('ana', seenAt(NOW - 1)), row('ben', seenAt(NOW))];
+  const { rows } = withoutPositionsBefore(withSnapshot(null, snapshot(0, ana, ben)), NOW);
+  expect(rows).toEqual({ ana: { ...ana, position: null, stillSince: null }, ben });
 });

@@ -1,5 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { destination as openLog, pino, type DestinationStream, type Logger } from 'pino';
 
 /** A failed query's own message and details quote its values, which may be secrets or positions. */
 function withoutValues(error: unknown): object {
@@ -12,7 +12,12 @@ function withoutValues(error: unknown): object {
   };
 }
 
-export function createLog(level: string, destination?: DestinationStream): Logger {
+/** On a full disk pino's own output retries for ever. This one keeps 1 MB, and drops the rest. */
+function standardOutput(): DestinationStream {
+  return openLog({ sync: true, maxLength: 1024 * 1024 }).on('error', () => {});
+}
+
+export function createLog(level: string, destination = standardOutput()): Logger {
   const options = {
     level,
     base: undefined,

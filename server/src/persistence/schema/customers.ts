@@ -32,7 +32,9 @@ export const customers = pgTable(
   (table) => [
     unique('customer_in_shop').on(table.shopId, table.id),
     unique('customer_phone').on(table.shopId, table.phone),
-    index('customers_by_text').using('gin', table.search.op('gin_trgm_ops')),
+    index('customers_by_text')
+      .using('gin', table.search.op('gin_trgm_ops'))
+      .with({ fastupdate: false }),
   ],
 );
 

@@ -68,8 +68,11 @@ export async function inTransaction<Result>(
   }
 }
 
-/** SQLSTATE classes: connection, deadlock, out of resources, shutting down, disk, read-only, idle. */
-const TEMPORARY_STATES = /^(08|40|53|57|58|25006|25P03)/;
+/**
+ * SQLSTATEs: connection, deadlock, out of resources, shutting down, disk, read-only, idle. And a
+ * broken link: each is checked before it is written, so its target was deleted in between.
+ */
+const TEMPORARY_STATES = /^(08|40|53|57|58|25006|25P03|23503)/;
 
 /** Whether the database is away or overloaded, so that the same request may work later. */
 export function isDatabaseUnavailable(error: unknown): boolean {

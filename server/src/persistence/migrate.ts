@@ -1,9 +1,7 @@
-import { fileURLToPath } from 'node:url';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { Pool } from 'pg';
 import { queryThrough } from './database';
-
-const migrationsFolder = fileURLToPath(new URL('./migrations', import.meta.url));
+import { migrationsFolder } from './readMigrations';
 
 /** Brings the schema up to date. Processes that start at once take turns. */
 export async function migrateSchema(pool: Pool): Promise<void> {

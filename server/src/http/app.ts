@@ -1,3 +1,4 @@
+import { maxHeaderSize } from 'node:http';
 import swagger from '@fastify/swagger';
 import { SECOND } from '@service-tracking/domain/common/time';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
@@ -23,6 +24,8 @@ export async function buildApp(
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 60 * SECOND,
     trustProxy: services.settings.TRUSTED_PROXIES ?? false,
+    // Routes judge their own parameters: an overlong tracking number must get the usual 404.
+    routerOptions: { maxParamLength: maxHeaderSize },
     frameworkErrors: handleError,
     clientErrorHandler: refuseUnreadable,
     // A request that arrives during a stop is still served, and not given Fastify's own error body.

@@ -5,7 +5,6 @@ import { Failure, type Outcome } from '../common/failure';
 import { authenticate, SIGNED_OUT, WRONG_ROLE, type Caller } from '../features/accounts/caller';
 import type { LiveUpdates } from '../features/live/liveUpdates';
 import type { Services } from '../features/services';
-import { networkOf } from '../features/throttling/network';
 import { Backlog } from './backlog';
 import { sendFailure } from './failures';
 import type { Access, Route } from './route';
@@ -68,8 +67,6 @@ export function mountRoute(
 
     async handler(request, reply) {
       const { caller, params, query, body } = request;
-      // Routes use the address only for limits. A socket that has closed has none.
-      Object.defineProperty(request, 'ip', { value: networkOf(request.ip ?? '') });
       const result = await backlog.run(request, () =>
         route.handle({ services, live, caller, params, query, body, request, reply }),
       );

@@ -5,6 +5,7 @@ import type { Failure } from '../common/failure';
 import type { Caller } from '../features/accounts/caller';
 import type { LiveUpdates } from '../features/live/liveUpdates';
 import type { Services } from '../features/services';
+import { networkOf } from '../features/throttling/network';
 
 /** Who may call a route. Anyone who is not named is refused. */
 export type Access = 'public' | readonly Role[];
@@ -49,4 +50,9 @@ export function route<Allowed extends Access, Params, Query, Body, Reply = void>
   definition: RouteDefinition<Allowed, Params, Query, Body, Reply>,
 ): Route {
   return definition as Route;
+}
+
+/** The address by which limits count a request. A socket that has closed has none. */
+export function addressOf(request: FastifyRequest): string {
+  return networkOf(request.ip ?? '');
 }

@@ -24,6 +24,12 @@ test.each([
   });
 });
 
+test('an overlong tracking number is just not found', async () => {
+  const track = (number: string) => server.anyone.call('GET', `/public/track/${number}`);
+  const [unknown, overlong] = [await track('22222222'), await track('2'.repeat(5000))];
+  expect([overlong.status, overlong.body]).toEqual([404, unknown.body]);
+});
+
 test('no reply may be cached', async () => {
   const { headers } = await (await server.createShop()).call('GET', '/staff/positions');
   expect(headers.get('cache-control')).toBe('no-store');

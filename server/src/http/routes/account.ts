@@ -7,7 +7,7 @@ import {
 } from '@service-tracking/domain/accounts/schemas';
 import { deleteAccount } from '../../features/accounts/deleteAccount';
 import { changePassword } from '../../features/accounts/ownPassword';
-import { route } from '../route';
+import { addressOf, route } from '../route';
 
 export const accountRoutes = [
   route({
@@ -18,7 +18,7 @@ export const accountRoutes = [
     body: changePasswordSchema,
     reply: passwordChangedSchema,
     handle: ({ services, caller, body, request }) =>
-      changePassword(services, caller, body, request.ip),
+      changePassword(services, caller, body, addressOf(request)),
   }),
   route({
     method: 'POST',
@@ -28,6 +28,6 @@ export const accountRoutes = [
     body: deleteAccountSchema,
     reply: accountDeletedSchema,
     handle: ({ services, caller, body, request }) =>
-      deleteAccount(services, caller, body, request.ip),
+      deleteAccount(services, caller, body, addressOf(request)),
   }),
 ];

@@ -13,7 +13,7 @@ import { resetPassword } from '../../features/accounts/resetCodes';
 import { closeSession, refreshSession } from '../../features/accounts/sessions';
 import { signIn } from '../../features/accounts/signIn';
 import { createShop, joinShop } from '../../features/accounts/signUp';
-import { route } from '../route';
+import { addressOf, route } from '../route';
 
 export const authRoutes = [
   route({
@@ -23,7 +23,7 @@ export const authRoutes = [
     access: 'public',
     body: createShopSchema,
     reply: sessionSchema,
-    handle: ({ services, body, request }) => createShop(services, body, request.ip),
+    handle: ({ services, body, request }) => createShop(services, body, addressOf(request)),
   }),
   route({
     method: 'POST',
@@ -32,7 +32,7 @@ export const authRoutes = [
     access: 'public',
     body: signInSchema,
     reply: sessionSchema,
-    handle: ({ services, body, request }) => signIn(services, body, request.ip),
+    handle: ({ services, body, request }) => signIn(services, body, addressOf(request)),
   }),
   route({
     method: 'POST',
@@ -41,7 +41,7 @@ export const authRoutes = [
     access: 'public',
     body: joinSchema,
     reply: sessionSchema,
-    handle: ({ services, body, request }) => joinShop(services, body, request.ip),
+    handle: ({ services, body, request }) => joinShop(services, body, addressOf(request)),
   }),
   route({
     method: 'POST',
@@ -50,7 +50,7 @@ export const authRoutes = [
     access: 'public',
     body: resetPasswordSchema,
     reply: sessionSchema,
-    handle: ({ services, body, request }) => resetPassword(services, body, request.ip),
+    handle: ({ services, body, request }) => resetPassword(services, body, addressOf(request)),
   }),
   route({
     method: 'POST',

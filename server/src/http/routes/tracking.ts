@@ -1,7 +1,7 @@
 import { trackedTicketSchema } from '@service-tracking/domain/tickets/schemas';
 import { z } from 'zod';
 import { trackTicket } from '../../features/tracking/trackTicket';
-import { route } from '../route';
+import { addressOf, route } from '../route';
 
 export const trackingRoutes = [
   route({
@@ -13,7 +13,7 @@ export const trackingRoutes = [
     reply: trackedTicketSchema,
     handle: ({ services, params, request }) =>
       trackTicket(services, params.trackingNo, {
-        address: request.ip,
+        address: addressOf(request),
         deviceId: request.headers['x-device-id']?.toString(),
       }),
   }),

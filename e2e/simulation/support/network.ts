@@ -66,7 +66,7 @@ export class Network {
   private async forward({ method, url, data, headers }: InternalAxiosRequestConfig) {
     const sent = { ...headers.toJSON(true), 'Content-Type': 'application/json' };
     if (data === undefined) delete sent['Content-Type'];
-    const reply = await this.world.request(method!, url!, sent, data);
+    const reply = await this.world.request(method!.toUpperCase(), url!, sent, data);
     // Node stamps this header itself, past the server's settable clock.
     return {
       ...reply,

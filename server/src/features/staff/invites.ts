@@ -26,17 +26,13 @@ function toInvite({ id, code, role, expiresAt }: InviteRow): Invite {
 }
 
 export async function createInvite(
-  { db, clock }: Services,
-  { shopId }: Caller,
+  tx: Db,
+  shopId: string,
   role: Role,
+  now: number,
 ): Promise<Invite> {
-  const values = {
-    shopId,
-    role,
-    code: randomCode(CODE_LENGTH),
-    expiresAt: clock.now() + INVITE_MS,
-  };
-  return toInvite(onlyRow(await db.insert(invites).values(values).returning()));
+  const values = { shopId, role, code: randomCode(CODE_LENGTH), expiresAt: now + INVITE_MS };
+  return toInvite(onlyRow(await tx.insert(invites).values(values).returning()));
 }
 
 export async function listInvites({ db, clock }: Services, caller: Caller): Promise<Page<Invite>> {

@@ -1,5 +1,6 @@
 import { isLastAdmin } from '@service-tracking/domain/accounts/lastAdmin';
 import type {
+  Invite,
   ResetCode,
   Role,
   Staff,
@@ -16,7 +17,7 @@ import { issueResetCode, revokeResetCodes } from '../accounts/resetCodes';
 import { announce } from '../live/changes';
 import type { Services } from '../services';
 import { endOpenShift } from '../shifts/endShift';
-import { revokeAllInvites } from './invites';
+import { createInvite, revokeAllInvites } from './invites';
 
 const LAST_ADMIN = new Failure(
   'conflict',
@@ -51,6 +52,11 @@ export async function lockStaffList(tx: Db, shopId: string): Promise<StaffRow[]>
     .where(and(eq(staff.shopId, shopId), eq(staff.active, true)));
 }
 
+/** Another admin may have demoted or removed the caller since their request was let in. */
+function isStillAdmin(members: StaffRow[], { staffId }: Caller): boolean {
+  return members.some(({ id, role }) => id === staffId && role === 'admin');
+}
+
 async function lockMemberToChange(
   tx: Db,
   caller: Caller,
@@ -62,9 +68,15 @@ async function lockMemberToChange(
   if (!member) return notFound('staff member');
 
   if (mayLoseAdmin && isLastAdmin(members, id)) return LAST_ADMIN;
-  // Another admin may have demoted the caller while this request waited for the lock.
-  const callerNow = members.find((other) => other.id === caller.staffId);
-  return callerNow?.role === 'admin' ? member : WRONG_ROLE;
+  return isStillAdmin(members, caller) ? member : WRONG_ROLE;
+}
+
+export function inviteStaff(services: Services, caller: Caller, role: Role): Outcome<Invite> {
+  return inTransaction(services.db, async (tx) =>
+    isStillAdmin(await lockStaffList(tx, caller.shopId), caller)
+      ? createInvite(tx, caller.shopId, role, services.clock.now())
+      : WRONG_ROLE,
+  );
 }
 
 /** An admin may have noted down any open code, and must not come back in with one. */

@@ -6,8 +6,14 @@ import {
   staffSchema,
 } from '@service-tracking/domain/accounts/schemas';
 import { idParams, pageOf } from '@service-tracking/domain/common/fields';
-import { createInvite, listInvites, revokeInvite } from '../../features/staff/invites';
-import { changeRole, giveResetCode, listStaff, removeStaff } from '../../features/staff/members';
+import { listInvites, revokeInvite } from '../../features/staff/invites';
+import {
+  changeRole,
+  giveResetCode,
+  inviteStaff,
+  listStaff,
+  removeStaff,
+} from '../../features/staff/members';
 import { route } from '../route';
 
 export const staffRoutes = [
@@ -55,7 +61,7 @@ export const staffRoutes = [
     access: ['admin'],
     body: roleRequestSchema,
     reply: inviteSchema,
-    handle: ({ services, caller, body }) => createInvite(services, caller, body.role),
+    handle: ({ services, caller, body }) => inviteStaff(services, caller, body.role),
   }),
   route({
     method: 'GET',

@@ -2,6 +2,8 @@ import { DAY } from '@service-tracking/domain/common/time';
 import { describe, expect, test } from 'vitest';
 import { PASSWORD } from '../../../__tests__/support/testClient';
 import { newShopRequest, serverForFile } from '../../../__tests__/support/testServer';
+import { authenticate, WRONG_ROLE } from '../../accounts/caller';
+import { inviteStaff } from '../members';
 
 const server = await serverForFile();
 
@@ -19,6 +21,16 @@ describe('an invite', () => {
     const { code } = await admin.ok('POST', '/invites', { role: 'counter' });
     const { body } = await join(` ${code.slice(0, 5).toLowerCase()} - ${code.slice(5)}\u200e`);
     expect(body.staff).toMatchObject({ role: 'counter', shopId: admin.session.shop.id });
+  });
+
+  test('cannot be made by an admin who is removed while their request is under way', async () => {
+    const owner = await server.createShop();
+    const leaver = await owner.addStaff('admin');
+    const caller = await authenticate(server.services, leaver.session.accessToken);
+    await owner.ok('DELETE', `/staff/${leaver.id}`);
+
+    expect(await inviteStaff(server.services, caller, 'admin')).toBe(WRONG_ROLE);
+    expect((await owner.ok('GET', '/invites')).items).toEqual([]);
   });
 
   test('used twice at once lets one person in', async () => {

@@ -1,8 +1,8 @@
 import type { Job, UpdateJobRequest } from '@service-tracking/domain/jobs/schemas';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, ne, notExists, or } from 'drizzle-orm';
 import { Failure, fieldFailure, type Outcome } from '../../common/failure';
 import type { Db } from '../../persistence/database';
-import { customers, tickets } from '../../persistence/schema';
+import { customers, jobs, tickets } from '../../persistence/schema';
 import { findOrCreateCustomer } from '../customers/findOrCreateCustomer';
 
 const NO_SUCH_CUSTOMER = fieldFailure('missing', 'not_found', 'customerId', 'No such customer');
@@ -27,14 +27,18 @@ export async function resolveLinks<Request extends Links>(
   return found instanceof Failure ? found : { ...fields, customerId: found.id };
 }
 
-/** A customer keeps the place of their first job, to be offered for the next. */
+/** A customer keeps the place of their first job, and its corrections until they have a second. */
 export async function savePlaceOfCustomer(
   tx: Db,
-  { customerId, address, lat, lng }: Pick<Job, 'customerId' | 'address' | 'lat' | 'lng'>,
+  { id, customerId, address, lat, lng }: Pick<Job, 'id' | 'customerId' | 'address' | 'lat' | 'lng'>,
 ): Promise<void> {
   if (!customerId) return;
+  const otherJobs = tx
+    .select({ id: jobs.id })
+    .from(jobs)
+    .where(and(eq(jobs.customerId, customerId), ne(jobs.id, id)));
   await tx
     .update(customers)
     .set({ address, lat, lng })
-    .where(and(eq(customers.id, customerId), isNull(customers.address)));
+    .where(and(eq(customers.id, customerId), or(isNull(customers.address), notExists(otherJobs))));
 }

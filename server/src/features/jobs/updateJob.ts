@@ -85,7 +85,8 @@ export function updateJob(
     if (refusal) return refusal;
 
     await tx.update(jobs).set(updated).where(eq(jobs.id, id));
-    if (changes.customerId) await savePlaceOfCustomer(tx, updated);
+    if (Object.keys(changes).some((field) => field !== 'status'))
+      await savePlaceOfCustomer(tx, updated);
     await announce(tx, [{ kind: 'job', shopId, id }]);
     return readJob(tx, caller, id);
   });

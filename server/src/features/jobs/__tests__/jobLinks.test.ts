@@ -46,6 +46,14 @@ test('a customer keeps the place of their first job', async () => {
   expect(await lookUpJoao()).toMatchObject({ address: '1 Mill Lane', ...PLACE });
 });
 
+test("a correction of the first job's address reaches the customer, and a later job's does not", async () => {
+  const first = await admin.createJob(technician, { customer: JOAO, address: '1 Mil Lane' });
+  await admin.ok('PATCH', `/jobs/${first.id}`, { address: '1 Mill Lane', lat: 41.02 });
+  const second = await admin.createJob(technician, { customer: JOAO, lat: 41.02 });
+  await admin.ok('PATCH', `/jobs/${second.id}`, { address: 'At work', lat: 40 });
+  expect(await lookUpJoao()).toMatchObject({ address: '1 Mill Lane', lat: 41.02 });
+});
+
 test('a customer who is added to a job later gets its place', async () => {
   const job = await admin.createJob(technician);
   await admin.ok('PATCH', `/jobs/${job.id}`, { customer: JOAO });

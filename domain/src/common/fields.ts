@@ -2,8 +2,13 @@ import { z } from 'zod';
 
 export const uuid = z.guid('Must be a UUID').toLowerCase();
 
-export const instant = z.iso
-  .datetime({ offset: true, error: 'Must be an ISO 8601 time with a zone' })
+// Some languages leave out the seconds when they are zero.
+const ISO_TIME = [null, z.TimePrecision.Minute]
+  .map((precision) => z.regexes.datetime({ offset: true, precision }).source)
+  .join('|');
+
+export const instant = z
+  .stringFormat('date-time', new RegExp(ISO_TIME), 'Must be an ISO 8601 time with a zone')
   .refine((time) => time >= '1970-01-02' && time < '9999', 'Must lie between 1970 and 9999');
 
 export const latitude = z
@@ -18,12 +23,13 @@ export const longitude = z
 
 // PostgreSQL can store neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\p{Surrogate}]/u;
+const INVISIBLE = /^[\s\p{Cf}]+$/u;
 
 /** Text that a person typed, which may be empty. Outer spaces are dropped. */
 export function freeText(maxLength: number): z.ZodString {
   return z
-    .string('Required')
-    .trim()
+    .string({ error: ({ input }) => ((input ?? null) === null ? 'Required' : 'Must be a string') })
+    .overwrite((text) => (INVISIBLE.test(text) ? '' : text.trim()))
     .max(maxLength, `Use at most ${maxLength} characters`)
     .refine((text) => !UNSTORABLE.test(text), 'Contains a character that cannot be stored');
 }
@@ -32,7 +38,15 @@ export function requiredText(maxLength: number): z.ZodString {
   return freeText(maxLength).min(1, 'Required');
 }
 
-export const email = freeText(254).toLowerCase().regex(z.regexes.email, 'Enter a valid e-mail');
+const INVALID_EMAIL = 'Enter a valid e-mail';
+
+/** An address pasted from a contact card brings direction marks along. */
+export const emailOrEmpty = freeText(254)
+  .overwrite((text) => text.replace(/\p{Cf}/gu, '').trim())
+  .toLowerCase()
+  .refine((text) => text === '' || z.regexes.email.test(text), INVALID_EMAIL);
+
+export const email = emailOrEmpty.min(1, INVALID_EMAIL);
 
 export const idParams = z.object({ id: uuid });
 

@@ -1,12 +1,25 @@
 // The numbering plans are large: the app loads this file only with the screens that need it.
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import {
+  isSupportedCountry,
+  parseIncompletePhoneNumber,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js/max';
 
 /** What people put between digits, and the direction marks that come along with a paste. */
 const DECORATION = /^tel:?|[\s\p{Cf}\p{Pd}()[\]./]/giu;
 
+const undecorated = (text: string): string => text.normalize('NFKC').replace(DECORATION, '');
+
+/** The digits of what may be a number or a part of one, with its plus sign. Null for other text. */
+export function partOfPhone(text: string): string | null {
+  const bare = undecorated(text);
+  const digits = /^\+?\p{Nd}+$/u.test(bare) ? parseIncompletePhoneNumber(bare) : '';
+  return /\d{3}/.test(digits) ? digits : null;
+}
+
 /** The E.164 form of a valid number. One without a country code is read in `country`. */
 export function parsePhone(text: string, country: string): string | null {
-  const number = parsePhoneNumberFromString(text.normalize('NFKC').replace(DECORATION, ''), {
+  const number = parsePhoneNumberFromString(undecorated(text), {
     defaultCountry: isSupportedCountry(country) ? country : undefined,
     extract: false,
   });

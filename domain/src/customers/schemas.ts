@@ -1,14 +1,18 @@
 import { z } from 'zod';
-import { freeText, instant, latitude, longitude, requiredText, uuid } from '../common/fields';
+import {
+  emailOrEmpty,
+  freeText,
+  instant,
+  latitude,
+  longitude,
+  requiredText,
+  uuid,
+} from '../common/fields';
 
 export const INVALID_PHONE = 'Enter a whole phone number, with + and the country code if foreign';
 
 /** As it was typed. Whether it is a number depends on the shop's country: see `parsePhone`. */
 const typedPhone = requiredText(60);
-
-const emailOrEmpty = freeText(254)
-  .toLowerCase()
-  .refine((text) => text === '' || z.regexes.email.test(text), 'Enter a valid e-mail');
 
 const MAX_NAME_LENGTH = 120;
 

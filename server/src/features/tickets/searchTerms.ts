@@ -1,4 +1,5 @@
 import { fold } from '@service-tracking/domain/common/fold';
+import { partOfPhone } from '@service-tracking/domain/customers/phone';
 import { foldCode } from '@service-tracking/domain/tickets/searchText';
 import { and, like, or, sql, type AnyColumn, type SQL } from 'drizzle-orm';
 import { Failure } from '../../common/failure';
@@ -14,7 +15,6 @@ export interface SearchTerms {
 
 /** A trigram index finds one or two characters only at the start of a word. */
 const SHORT_WORD = /^[a-z0-9]{1,2}$/;
-const PART_OF_PHONE = /^\+?\d{3,}$/;
 const NOTHING = sql`false`;
 
 function holds(column: AnyColumn, word: string): SQL | undefined {
@@ -26,8 +26,8 @@ function holds(column: AnyColumn, word: string): SQL | undefined {
 
 /** The digits to look for, if the search is a phone number or a part of one. */
 async function phoneDigits(db: Db, shopId: string, search: string): Promise<string | null> {
-  const typed = foldCode(search).replace(/[()]/g, '');
-  if (!PART_OF_PHONE.test(typed)) return null;
+  const typed = partOfPhone(search);
+  if (!typed) return null;
   const phone = await readPhone(db, shopId, search);
   return phone instanceof Failure ? typed : phone;
 }

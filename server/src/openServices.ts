@@ -10,7 +10,7 @@ import { queryThrough } from './persistence/database';
 import { openConnection } from './persistence/open';
 import type { Settings } from './settings';
 
-export interface OpenServices {
+interface OpenServices {
   services: Services;
   connection: Connection;
 }
@@ -25,6 +25,7 @@ export async function openServices(
   const secret = await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 })
     .then(() => loadSecretKey(settings))
     .catch((error: Error) => {
+      if (error instanceof OperatorError) throw error;
       throw new OperatorError(
         `Set DATA_DIR to a folder that this user can write to (${error.message}).`,
       );

@@ -16,6 +16,8 @@ const oneOf = <const Options extends readonly [string, ...string[]]>(
     .toLowerCase()
     .pipe(z.enum(options, `one of: ${options.join(', ')}`) as z.ZodType<Options[number], string>);
 
+export const SECRET_KEY_FORM = /^[0-9a-f]{64}$/i;
+
 const path = z.string().transform((given) => resolve(given));
 const standInMode = oneOf('accept', 'refuse', 'delay').default('accept');
 const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
@@ -53,7 +55,7 @@ const settingsSchema = z.object({
   PING_REQUESTS_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(120),
   SECRET_KEY: z
     .string()
-    .regex(/^[0-9a-f]{64}$/i, '64 hexadecimal digits, as made by "openssl rand -hex 32"')
+    .regex(SECRET_KEY_FORM, '64 hexadecimal digits, as made by "openssl rand -hex 32"')
     .optional(),
   TRUSTED_PROXIES: z
     .string()

@@ -1,4 +1,4 @@
-import { readFile, rm, stat } from 'node:fs/promises';
+import { readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { join, relative } from 'node:path';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
 import { PASSWORD, TestClient, TestMember } from '../../__tests__/support/testClient';
@@ -92,4 +92,10 @@ test('with the key lost, the server says how to go on without the unlock codes',
   expect(await run(env, 'forget-unlock-codes')).toEqual(prints('Unlock codes deleted: 1'));
   const { admin } = await serve(env);
   expect((await admin.call('POST', reveal)).body.code).toBe('no_unlock_code');
+});
+
+test.each(['', 'SECRET_KEY=abc', '0'.repeat(63)])('a key file of "%s" is refused', async (text) => {
+  const env = await freshSettings();
+  await writeFile(join(env.DATA_DIR, 'secret.key'), text);
+  expect(await run(env, 'forget-unlock-codes')).toEqual(refuses(/^\S+secret\.key must hold 64/));
 });

@@ -2,7 +2,8 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { link, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { Settings } from '../../settings';
+import { OperatorError } from '../../operatorError';
+import { SECRET_KEY_FORM, type Settings } from '../../settings';
 
 export function secretKeyFile(settings: Settings): string {
   return join(settings.DATA_DIR, 'secret.key');
@@ -14,7 +15,11 @@ export async function loadSecretKey(settings: Settings): Promise<Buffer> {
 
   const file = secretKeyFile(settings);
   if (!existsSync(file)) await createKeyFile(file);
-  return Buffer.from((await readFile(file, 'utf8')).trim(), 'hex');
+  const text = (await readFile(file, 'utf8')).trim();
+  // Buffer.from would turn anything else into a short or empty key, without a word.
+  if (!SECRET_KEY_FORM.test(text))
+    throw new OperatorError(`${file} must hold 64 hexadecimal digits. Put the key back in it.`);
+  return Buffer.from(text, 'hex');
 }
 
 /** Linked into place, so that no crash leaves half a key and no second process replaces it. */

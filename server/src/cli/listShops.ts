@@ -3,6 +3,11 @@ import { and, eq, sql } from 'drizzle-orm';
 import { shops, staff, users } from '../persistence/schema';
 import type { Command } from './command';
 
+/** A name must not pass for another line or steer the terminal, and JSON escapes only some ways. */
+function quoted(name: string): string {
+  return JSON.stringify(name).replace(/[\p{Cc}\p{Zl}\p{Zp}\p{Bidi_Control}]/gu, '\ufffd');
+}
+
 export const listShopsCommand: Command = {
   name: 'list-shops',
   parameters: [],
@@ -23,9 +28,7 @@ export const listShopsCommand: Command = {
     for (const { shop, admins } of rows) {
       const plan = planAt(shop, now);
       const note = plan === 'trial' ? `  (days left: ${trialDaysLeft(shop, now)})` : '';
-      // Quoted, so that a name cannot pass for another line or steer the terminal.
-      const name = JSON.stringify(shop.name);
-      terminal.print(`${shop.id}  ${plan.padEnd(7)}  ${name}  ${admins}${note}`);
+      terminal.print(`${shop.id}  ${plan.padEnd(7)}  ${quoted(shop.name)}  ${admins}${note}`);
     }
   },
 };

@@ -111,3 +111,9 @@ describe("the operator's commands", () => {
     await expect(outputOf(server, setPlanCommand, id, plan)).rejects.toThrow(message);
   });
 });
+
+test("list-shops prints no control character from a shop's name", async () => {
+  const { shop } = (await server.createShop({ shopName: 'A\u009b2J\u202eB\u2028C' })).session;
+  const line = (await outputOf(server, listShopsCommand)).find((each) => each.startsWith(shop.id));
+  expect(line).toContain('"A\ufffd2J\ufffdB\ufffdC"');
+});

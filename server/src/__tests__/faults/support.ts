@@ -1,9 +1,7 @@
 import { randomBytes } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { expect, onTestFinished, vi } from 'vitest';
 import { findPostgres, startCluster } from '../../../../scripts/postgresCluster';
+import { createScratchDatabase } from '../../../../scripts/scratchDatabase';
 import { NO_UPLOAD_LIMIT, upload, type Phone } from '../support/pingLoad';
 import type { TestMember } from '../support/testClient';
 
@@ -13,10 +11,10 @@ export const POSTGRES = findPostgres();
 export async function ownPostgres(parentFolder?: string) {
   const cluster = await startCluster(POSTGRES!, parentFolder);
   onTestFinished(cluster.remove);
-  const DATA_DIR = await mkdtemp(join(tmpdir(), 'service-tracking-test-'));
-  onTestFinished(() => rm(DATA_DIR, { recursive: true }));
+  const { env, remove } = await createScratchDatabase();
+  onTestFinished(remove);
   const SECRET_KEY = randomBytes(32).toString('hex');
-  return { cluster, env: { DATABASE_URL: cluster.url, DATA_DIR, SECRET_KEY, ...NO_UPLOAD_LIMIT } };
+  return { cluster, env: { ...env, DATABASE_URL: cluster.url, SECRET_KEY, ...NO_UPLOAD_LIMIT } };
 }
 
 /** A new stream opens, starts from the present, and carries the next ping. */

@@ -16,7 +16,7 @@ import { generateTown } from './town/town';
 
 const REPLAY_DEPARTS_IN_MS = 3 * SECOND;
 
-export interface DemoOptions {
+interface DemoOptions {
   env: NodeJS.ProcessEnv;
   /** An empty folder, which gets everything that the demo writes. */
   folder: string;

@@ -7,7 +7,7 @@ import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { findProgram, StepFailed } from './programs';
 
-export interface PostgresCluster {
+interface PostgresCluster {
   url: string;
   /** `SIGINT` is a clean stop, and `SIGQUIT` is like a crash. */
   stop: (signal: NodeJS.Signals) => Promise<void>;
@@ -29,7 +29,7 @@ export function findPostgres(): string | undefined {
   return server && dirname(server);
 }
 
-export async function freePort(): Promise<number> {
+async function freePort(): Promise<number> {
   const probe = createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
   const { port } = probe.address() as AddressInfo;

@@ -15,7 +15,7 @@ export interface Tile {
   data: Uint8Array;
 }
 
-export interface Coverage {
+interface Coverage {
   southWest: Point;
   northEast: Point;
   maxZoom: number;

@@ -11,7 +11,7 @@ const DROP_OFF_MS = 30 * SECOND;
 /** Two deliveries follow each job, so that there is nearly always a van on the move. */
 const DELIVERIES_PER_JOB = 2;
 
-export interface Morning {
+interface Morning {
   startAt: number;
   visits: number;
   /** When the last visit ends. */

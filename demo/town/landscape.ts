@@ -3,14 +3,14 @@ import { PARK_NAMES } from './names';
 import { CENTRE, FULL_TURN, gap, move, steps, type Spot } from './plane';
 import { Course, Patch } from './shapes';
 
-export const TOWN_RADIUS_M = 1750;
+const TOWN_RADIUS_M = 1750;
 /** How far the countryside reaches from the market square. */
 export const MAP_RADIUS_M = 7000;
 export const RIVER_HALF_WIDTH_M = 26;
 export const MEADOW_HALF_WIDTH_M = 62;
 const RAILWAY_HALF_WIDTH_M = 24;
 
-export interface Park {
+interface Park {
   name: string;
   area: Patch;
 }

@@ -13,13 +13,13 @@ export interface Street {
   line: Spot[];
 }
 
-export interface Stretch extends BBox {
+interface Stretch extends BBox {
   edge: Edge;
   heading: number;
   street: Street;
 }
 
-export interface RouteLeg {
+interface RouteLeg {
   edge: Edge;
   speedMps: number;
 }

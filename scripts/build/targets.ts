@@ -15,7 +15,7 @@ export const TARGETS = {
   phones: { title: 'the Android and iOS bundles', source: 'mobile', make: buildPhones },
 };
 
-export type TargetName = keyof typeof TARGETS;
+type TargetName = keyof typeof TARGETS;
 
 /** Brings dist/<name> up to date. A build that fails leaves the last good one in place. */
 export async function build(name: TargetName): Promise<void> {

@@ -1,7 +1,7 @@
 import { StepFailed } from '../programs';
 import type { Suite } from './suites';
 
-export interface Outcome {
+interface Outcome {
   name: string;
   status: 'passed' | 'FAILED' | 'skipped';
   reason?: string;

@@ -17,13 +17,13 @@ import { WEB_DIR } from './webDir';
 /** How long requests in flight get to finish when the server stops. */
 const STOP_GRACE_MS = 5 * SECOND;
 
-export interface ServerOptions {
+interface ServerOptions {
   settings: Settings;
   clock?: Clock;
   log?: Logger;
 }
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   services: Services;
   close: () => Promise<void>;

@@ -8,11 +8,11 @@ export type Role = z.infer<typeof roleSchema>;
 
 const MAX_PASSWORD_LENGTH = 200;
 
-export const currentPassword = z
+const currentPassword = z
   .string('Required')
   .min(1, 'Required')
   .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters`);
-export const newPassword = currentPassword.min(8, 'Use at least 8 characters');
+const newPassword = currentPassword.min(8, 'Use at least 8 characters');
 
 /** A code that is read out or pasted: case, spaces and dashes make no difference. */
 export const typedCode = freeText(40)

@@ -1,4 +1,4 @@
-import { HOUR, MINUTE } from './time';
+import { DAY, HOUR, MINUTE } from './time';
 
 const dayFormats = new Map<string, Intl.DateTimeFormat>();
 
@@ -12,6 +12,11 @@ export function calendarDay(time: number, timeZone: string): string {
   }
   const [month, day, year] = format.format(time).split('/');
   return `${year}-${month}-${day}`;
+}
+
+/** Counts calendar days, since a day on which the clocks change is not 24 hours long. */
+export function dayNumber(time: number, timeZone: string): number {
+  return Date.parse(calendarDay(time, timeZone)) / DAY;
 }
 
 /** Every zone's midnight falls on a quarter of an hour. */

@@ -2,7 +2,7 @@ import type { Point } from './distance';
 import { flatten, unflatten, worldWidth } from './mercator';
 
 /** `east` is never less than `west`: across the date line it runs on past 180. */
-export interface Bounds {
+interface Bounds {
   south: number;
   north: number;
   west: number;

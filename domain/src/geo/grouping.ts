@@ -8,7 +8,7 @@ export interface Footprint extends Size {
 }
 
 /** The first member is drawn, and stands for the rest. */
-export type Group<Member> = [Member, ...Member[]];
+type Group<Member> = [Member, ...Member[]];
 
 const AROUND = [-1, 0, 1];
 

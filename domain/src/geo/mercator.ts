@@ -1,7 +1,7 @@
 import type { Point } from './distance';
 
 /** A place on the flat map. The world is 1 wide and 1 high, from its north-west corner. */
-export interface FlatPoint {
+interface FlatPoint {
   x: number;
   y: number;
 }

@@ -2,8 +2,6 @@ import { MINUTE } from '../common/time';
 
 const RETRY_DELAYS_MS = [1 * MINUTE, 5 * MINUTE, 15 * MINUTE];
 
-export const MAX_ATTEMPTS = RETRY_DELAYS_MS.length + 1;
-
 /** When to try again after attempt number `attempts` failed, or null if that was the last. */
 export function retryTime(attempts: number, attemptedAt: number): number | null {
   const delay = RETRY_DELAYS_MS[attempts - 1];

@@ -2,8 +2,8 @@ import type { z } from 'zod';
 import { requiredText } from '../common/fields';
 
 export const PLACEHOLDERS = ['name', 'trackingNo', 'device', 'status', 'shopName'] as const;
-export type Placeholder = (typeof PLACEHOLDERS)[number];
-export type TemplateValues = Record<Placeholder, string>;
+type Placeholder = (typeof PLACEHOLDERS)[number];
+type TemplateValues = Record<Placeholder, string>;
 
 /** What {status} becomes. */
 export const STATUS_WORDS = {

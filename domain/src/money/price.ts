@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import { freeText } from '../common/fields';
 
 /** `amount` is a decimal string that reads the same in every locale, such as `1234.50`. */
-export type PriceReading = { amount: string } | { problem: string };
+type PriceReading = { amount: string } | { problem: string };
 
 const MAX_WHOLE_DIGITS = 12;
 const MAX_DECIMALS = 3;

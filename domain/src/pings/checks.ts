@@ -13,7 +13,7 @@ export type Verdict = AcceptedPing | PingRefusal;
 export const isAccepted = (verdict: Verdict): verdict is AcceptedPing =>
   typeof verdict !== 'string';
 
-export interface CheckContext {
+interface CheckContext {
   now: number;
   correctionMs: number;
   shift: ShiftSpan;

@@ -3,10 +3,10 @@ import { distanceM } from '../geo/distance';
 import type { Fix } from './fix';
 
 /** Satellites and Wi-Fi do better than this, so a wider circle comes from cell towers. */
-export const COARSE_ACCURACY_M = 100;
+const COARSE_ACCURACY_M = 100;
 
 /** 250 km/h: faster than any van. */
-export const MAX_SPEED_M_PER_S = 70;
+const MAX_SPEED_M_PER_S = 70;
 
 /** How far the fixes of a phone at rest wander, in and around one building. */
 export const DRIFT_M = 100;
@@ -16,7 +16,7 @@ export function isCoarse({ accuracyM }: Pick<Fix, 'accuracyM'>): boolean {
 }
 
 /** How far apart two fixes can lie although the phone has not moved. */
-export function uncertaintyM(a: Fix, b: Fix): number {
+function uncertaintyM(a: Fix, b: Fix): number {
   return Math.max(DRIFT_M, (a.accuracyM ?? 0) + (b.accuracyM ?? 0));
 }
 

@@ -12,7 +12,6 @@ export const positionSchema = z.object({
 export type Position = z.infer<typeof positionSchema>;
 
 export const pingSchema = positionSchema.extend({ id: uuid });
-export type Ping = z.infer<typeof pingSchema>;
 
 /** What the phone says of itself. It leaves out what it cannot tell. */
 export const healthSchema = z

@@ -27,8 +27,6 @@ export interface Workload {
   open: Job[];
 }
 
-export const NO_WORK: Workload = { current: null, next: null, open: [] };
-
 export function workloadsByStaffId(jobs: readonly Job[]): Record<string, Workload> {
   const openJobs = new Map<string, Job[]>();
   const soonestFirst = jobs

@@ -4,19 +4,19 @@ import type { Fix } from '../pings/fix';
 import { couldBeSamePlace, inTimeOrder, isCoarse, isReachable } from '../pings/grading';
 
 /** Longer than a red light. */
-export const STILL_AFTER_MS = 2 * MINUTE;
+const STILL_AFTER_MS = 2 * MINUTE;
 
 /** How long a precise marker outranks a run of coarse fixes: it gives way before it reads as quiet. */
-export const PRECISE_HOLD_MS = 8 * MINUTE;
+const PRECISE_HOLD_MS = 8 * MINUTE;
 
 /** How long it outranks a single coarse fix: it gives way well before it turns grey. */
-export const LONE_COARSE_HOLD_MS = 15 * MINUTE;
+const LONE_COARSE_HOLD_MS = 15 * MINUTE;
 
 /**
  * A shorter jump is followed however sudden it looks. A browser, or a phone out of a tunnel, stamps
  * an old position as new and then catches up at once.
  */
-export const CATCH_UP_M = 1500;
+const CATCH_UP_M = 1500;
 
 /** What is remembered of a shift between uploads. Plain JSON of a fixed size. */
 export interface MarkerState {

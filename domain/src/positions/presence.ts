@@ -7,8 +7,8 @@ export const PRESENCES = ['grey', 'quiet', 'waiting', 'moving', 'stopped', 'off_
 export type Presence = (typeof PRESENCES)[number];
 
 /** Five pings in a row have failed to come. */
-export const QUIET_AFTER_MS = 10 * MINUTE;
-export const GREY_AFTER_MS = 30 * MINUTE;
+const QUIET_AFTER_MS = 10 * MINUTE;
+const GREY_AFTER_MS = 30 * MINUTE;
 
 /** A battery this low, and not charging, is the likely reason for a silence. */
 export const LOW_BATTERY_PERCENT = 10;
@@ -37,7 +37,7 @@ export function presenceOf(technician: Technician, now: number): Presence {
   return technician.stillSince ? 'stopped' : 'moving';
 }
 
-export type Silence =
+type Silence =
   | { reason: 'location_off' | 'power_saving' }
   | { reason: 'battery'; percent: number }
   | { reason: 'no_signal'; since: string };

@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { instant, pageQuery, uuid } from '../common/fields';
 
 const PHONE_END_REASONS = ['toggle', 'sign_out', 'permission_lost', 'time_limit'] as const;
-export type PhoneEndReason = (typeof PHONE_END_REASONS)[number];
 
 export const END_REASONS = [...PHONE_END_REASONS, 'removed', 'role_changed', 'superseded'] as const;
 export type EndReason = (typeof END_REASONS)[number];

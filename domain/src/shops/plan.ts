@@ -5,7 +5,7 @@ export type Plan = (typeof PLANS)[number];
 
 export const TRIAL_MS = 14 * DAY;
 
-export interface StoredPlan {
+interface StoredPlan {
   plan: Plan;
   trialEndsAt: number;
 }

@@ -29,7 +29,6 @@ export const shopDetailsSchema = z.object({
   address: freeText(300),
   ...shopLocaleSchema.shape,
 });
-export type ShopDetails = z.infer<typeof shopDetailsSchema>;
 
 export const shopTemplatesSchema = z.object({
   smsTemplate: smsTemplateSchema,

@@ -1,5 +1,4 @@
-import { calendarDay } from '../common/calendar';
-import { DAY } from '../common/time';
+import { dayNumber } from '../common/calendar';
 
 export function deviceName({ brand, model }: { brand: string; model: string }): string {
   return `${brand} ${model}`;
@@ -11,6 +10,6 @@ export function ticketAgeInDays(
   now: number,
   timeZone: string,
 ): number {
-  const dayOf = (time: number): number => Date.parse(calendarDay(time, timeZone)) / DAY;
+  const dayOf = (time: number): number => dayNumber(time, timeZone);
   return Math.max(0, dayOf(closedAt ? Date.parse(closedAt) : now) - dayOf(Date.parse(createdAt)));
 }

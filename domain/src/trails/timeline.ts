@@ -14,7 +14,7 @@ export type Episode =
   | (Span & { kind: 'stop'; number: number; stop: Stop })
   | (Span & { kind: Segment['kind']; segment: Segment });
 
-export interface DayTotals {
+interface DayTotals {
   drivingMs: number;
   /** Stopped at one of the technician's jobs. */
   onSiteMs: number;

@@ -1,10 +1,6 @@
 import type { Page } from 'playwright-core';
 
-export {
-  advanceTicket,
-  createTicket,
-  CUSTOMER,
-} from '../../../server/src/__tests__/support/testTickets';
+export { advanceTicket, createTicket } from '../../../server/src/__tests__/support/testTickets';
 
 export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });

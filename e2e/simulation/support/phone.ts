@@ -8,7 +8,7 @@ import type { World } from './world';
 
 const ANDROID_VALUE_LIMIT = 2_000_000;
 
-export interface Sighting extends Point {
+interface Sighting extends Point {
   accuracyM?: number;
   /** How long before its delivery the fix was taken. */
   ageMs?: number;

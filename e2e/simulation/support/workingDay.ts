@@ -15,7 +15,7 @@ const BAD_FATES: Fate[] = [
   ...Object.values(REPLIES),
 ];
 
-export interface TrueFix extends Fix {
+interface TrueFix extends Fix {
   /** Whether the technician had asked to share when it was taken. */
   onShift: boolean;
   /** Whether the app lived to the end of its delivery, and so has to account for it. */

@@ -71,7 +71,7 @@ function withQuery(path: string, name: string, part: string): string {
   return `${route}?${others}&${name}=${part}`;
 }
 
-export interface Damage {
+interface Damage {
   label: string;
   /** The parts that replace those of a working request. */
   apply: (request: RawRequest) => Partial<RawRequest>;

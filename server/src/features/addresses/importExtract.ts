@@ -5,7 +5,7 @@ import { storeRegion, type StoredRegion } from './storeRegion';
 
 const OSM_CREDIT = '© OpenStreetMap contributors';
 
-export interface ImportProgress {
+interface ImportProgress {
   onRead: (share: number) => void;
   onStored: (rows: number) => void;
 }

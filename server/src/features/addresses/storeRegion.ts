@@ -8,7 +8,7 @@ import { bandOf, type Place } from './place';
 const BATCH_SIZE = 5000;
 const COLUMNS = ['lat', 'lng', 'street', 'houseNumber', 'postcode', 'town', 'country'] as const;
 
-export interface Region {
+interface Region {
   name: string;
   /** Shown beside each of its addresses. */
   credit: string;

@@ -8,7 +8,7 @@ export const TOWNS_CREDIT = 'GeoNames (CC BY 4.0)';
 /** Further than this, a town's name says little about where someone is. */
 const MAX_TOWN_DISTANCE_M = 30_000;
 
-export interface Town {
+interface Town {
   name: string;
   country: string;
 }

@@ -12,7 +12,7 @@ import { DATA_TABLES, TABLES } from './tables';
 
 const ALL_TABLES = TABLES.map(pg.escapeIdentifier).join();
 
-export interface Restored {
+interface Restored {
   createdAt: string;
   counts: RowCounts;
   /** How many unlock codes were left behind with the backup's own key. */

@@ -6,12 +6,7 @@ import { sendMail } from './smtp';
 import { sendToStandIn } from './standIn';
 
 /** Resolves once the message has been taken, and rejects if it was not or `signal` aborts. */
-export type Send = (
-  channel: Channel,
-  to: string,
-  body: string,
-  options: SendOptions,
-) => Promise<void>;
+type Send = (channel: Channel, to: string, body: string, options: SendOptions) => Promise<void>;
 
 export function senderFor(settings: Settings): Send {
   const { SMS_GATEWAY_URL, SMS_GATEWAY_AUTHORIZATION, SMTP_URL, MAIL_FROM } = settings;

@@ -1,6 +1,6 @@
 import { SendError, type SendOptions } from './sender';
 
-export interface SmsGateway {
+interface SmsGateway {
   url: string;
   authorization: string | undefined;
 }

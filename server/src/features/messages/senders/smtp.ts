@@ -2,7 +2,7 @@ import { Socket } from 'node:net';
 import { createTransport } from 'nodemailer';
 import { SendError, type SendOptions } from './sender';
 
-export interface MailServer {
+interface MailServer {
   url: string;
   from: string;
 }

@@ -22,6 +22,7 @@ export const backupCommand: Command = {
   name: 'backup',
   parameters: ['FILE'],
   summary: 'Write all data to a new file',
+  needsDatabase: true,
   async run(services, [file = ''], terminal) {
     const { settings } = services;
     terminal.print(`Wrote ${file} (${contents(await writeBackup(services, file))}).`);

@@ -15,5 +15,7 @@ export interface Command {
   summary: string;
   /** It also runs on a database that was made with another secret key. */
   checksKeyItself?: true;
+  /** It would seem to succeed on a new database, which wrong settings would otherwise make. */
+  needsDatabase?: true;
   run: (services: Services, args: string[], terminal: Terminal) => Promise<void>;
 }

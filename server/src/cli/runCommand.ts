@@ -3,6 +3,7 @@ import { systemClock } from '../common/clock';
 import { createLog } from '../log';
 import { openServices } from '../openServices';
 import { OperatorError } from '../operatorError';
+import { hasDatabase } from '../persistence/open';
 import { readSettings } from '../settings';
 import type { Command, Terminal } from './command';
 import { commands } from './commands';
@@ -28,6 +29,11 @@ export async function runCommand([name, ...typed]: string[]): Promise<void> {
   const args = typed.map((arg, at) => (command.parameters[at] === 'FILE' ? resolve(arg) : arg));
   const settings = readSettings(process.env);
   if (await runInServer(settings, { name: command.name, args }, terminal)) return;
+  if (command.needsDatabase && !hasDatabase(settings)) {
+    throw new OperatorError(
+      `There is no database in ${settings.DATA_DIR}. Set DATA_DIR or DATABASE_URL as for the server.`,
+    );
+  }
 
   // Unlike death by the signal itself, an exit lets a command remove its unfinished file.
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit(1));

@@ -4,7 +4,7 @@ import type { Outcome } from '../common/failure';
 import { MAX_BODY_BYTES, UNAVAILABLE } from './failures';
 
 export const MAX_BACKLOG_BYTES = 16 * 1024 * 1024;
-export const MAX_WAIT_MS = 15 * SECOND;
+const MAX_WAIT_MS = 15 * SECOND;
 
 /** What a waiting request is counted as, apart from its body. */
 const REQUEST_BYTES = 8 * 1024;

@@ -8,7 +8,7 @@ import type { FastifyError, FastifyInstance } from 'fastify';
 import { Failure, notFound } from '../common/failure';
 import { sendFailure } from './failures';
 
-export interface WebAppOptions {
+interface WebAppOptions {
   webDir: string;
   basemapFile: string | undefined;
 }

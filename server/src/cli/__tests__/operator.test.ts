@@ -1,6 +1,7 @@
-import { readFile, rm, stat, writeFile } from 'node:fs/promises';
+import { readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { join, relative } from 'node:path';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
+import { createScratchDatabase } from '../../../../scripts/scratchDatabase';
 import { PASSWORD, TestClient, TestMember } from '../../__tests__/support/testClient';
 import { TestClock } from '../../__tests__/support/testClock';
 import { createEmbeddedDatabase, createTestDatabase } from '../../__tests__/support/testDatabase';
@@ -98,4 +99,11 @@ test.each(['', 'SECRET_KEY=abc', '0'.repeat(63)])('a key file of "%s" is refused
   const env = await freshSettings();
   await writeFile(join(env.DATA_DIR, 'secret.key'), text);
   expect(await run(env, 'forget-unlock-codes')).toEqual(refuses(/^\S+secret\.key must hold 64/));
+});
+
+test('a backup with the wrong settings is refused, and not made of a new database', async () => {
+  const env = await freshSettings(createScratchDatabase);
+  const file = join(env.DATA_DIR, 'shop.backup');
+  expect(await run(env, 'backup', file)).toEqual(refuses(/no database in/));
+  expect(await readdir(env.DATA_DIR)).toEqual([]);
 });

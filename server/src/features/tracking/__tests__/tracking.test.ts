@@ -53,7 +53,7 @@ test('a tracking number typed in lower case, with a space or dash', async () => 
 });
 
 test('unknown, malformed and over-the-limit requests get one and the same 404', async () => {
-  const misses = ['ZZZZ2222', 'short', '\0', '%', '', 'ZZZZ0000', 'x'.repeat(100)];
+  const misses = ['ZZZZ2222', 'short', '\0', '%', '', 'ZZZZ0000', 'x'.repeat(5000)];
   const replies = await Promise.all(misses.map((typed) => track(typed, 'one')));
   expect(await countFound(4, () => 'one')).toBe(3);
   const limited = await track(trackingNo, 'one');

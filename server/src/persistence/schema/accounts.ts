@@ -1,17 +1,6 @@
 import { ROLES } from '@service-tracking/domain/accounts/schemas';
-import {
-  boolean,
-  foreignKey,
-  index,
-  integer,
-  pgTable,
-  text,
-  unique,
-  uuid,
-  type AnyPgColumn,
-  type ForeignKeyBuilder,
-} from 'drizzle-orm/pg-core';
-import { time } from './columns';
+import { boolean, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { ofSameShop, time } from './columns';
 import { shops } from './shops';
 
 export const users = pgTable('users', {
@@ -40,18 +29,7 @@ export const staff = pgTable(
   (table) => [unique('staff_in_shop').on(table.shopId, table.id)],
 );
 
-/** A link that can only point to a staff member of the row's own shop. */
-export function staffOfSameShop(
-  name: string,
-  shopId: AnyPgColumn,
-  staffId: AnyPgColumn,
-): ForeignKeyBuilder {
-  return foreignKey({
-    name,
-    columns: [shopId, staffId],
-    foreignColumns: [staff.shopId, staff.id],
-  }).onDelete('cascade');
-}
+export const staffOfSameShop = ofSameShop(staff);
 
 export const sessions = pgTable(
   'sessions',

@@ -1,4 +1,9 @@
-import { customType } from 'drizzle-orm/pg-core';
+import {
+  customType,
+  foreignKey,
+  type AnyPgColumn,
+  type ForeignKeyBuilder,
+} from 'drizzle-orm/pg-core';
 import pg from 'pg';
 
 const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(
@@ -11,3 +16,13 @@ export const time = customType<{ data: number; driverData: string }>({
   toDriver: (milliseconds) => new Date(milliseconds).toISOString(),
   fromDriver: (text) => parseTimestamp(text).getTime(),
 });
+
+type Link = (name: string, shopId: AnyPgColumn, id: AnyPgColumn) => ForeignKeyBuilder;
+
+/** Makes links to `table` that can only point to a row of the linking row's own shop. */
+export function ofSameShop(table: Record<'shopId' | 'id', AnyPgColumn>): Link {
+  return (name, shopId, id) =>
+    foreignKey({ name, columns: [shopId, id], foreignColumns: [table.shopId, table.id] }).onDelete(
+      'cascade',
+    );
+}

@@ -1,15 +1,5 @@
-import {
-  doublePrecision,
-  foreignKey,
-  index,
-  pgTable,
-  text,
-  unique,
-  uuid,
-  type AnyPgColumn,
-  type ForeignKeyBuilder,
-} from 'drizzle-orm/pg-core';
-import { time } from './columns';
+import { doublePrecision, index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { ofSameShop, time } from './columns';
 import { shops } from './shops';
 
 export const customers = pgTable(
@@ -38,15 +28,4 @@ export const customers = pgTable(
   ],
 );
 
-/** A link that can only point to a customer of the row's own shop. */
-export function customerOfSameShop(
-  name: string,
-  shopId: AnyPgColumn,
-  customerId: AnyPgColumn,
-): ForeignKeyBuilder {
-  return foreignKey({
-    name,
-    columns: [shopId, customerId],
-    foreignColumns: [customers.shopId, customers.id],
-  }).onDelete('cascade');
-}
+export const customerOfSameShop = ofSameShop(customers);

@@ -4,7 +4,6 @@ import { isNotNull } from 'drizzle-orm';
 import {
   bigint,
   boolean,
-  foreignKey,
   index,
   numeric,
   pgTable,
@@ -12,10 +11,9 @@ import {
   unique,
   uuid,
   type AnyPgColumn,
-  type ForeignKeyBuilder,
 } from 'drizzle-orm/pg-core';
 import { staffOfSameShop } from './accounts';
-import { time } from './columns';
+import { ofSameShop, time } from './columns';
 import { customerOfSameShop } from './customers';
 
 export const tickets = pgTable(
@@ -57,18 +55,7 @@ export const tickets = pgTable(
   ],
 );
 
-/** A link that can only point to a ticket of the row's own shop. */
-export function ticketOfSameShop(
-  name: string,
-  shopId: AnyPgColumn,
-  ticketId: AnyPgColumn,
-): ForeignKeyBuilder {
-  return foreignKey({
-    name,
-    columns: [shopId, ticketId],
-    foreignColumns: [tickets.shopId, tickets.id],
-  }).onDelete('cascade');
-}
+export const ticketOfSameShop = ofSameShop(tickets);
 
 /** Who did something to a ticket, and when. */
 const historyColumns = () => ({

@@ -7,7 +7,7 @@ interface PageRequest {
   limit: number;
 }
 
-interface Paging {
+export interface Paging {
   where: SQL | undefined;
   orderBy: SQL[];
   /** One more than the page holds, to learn whether another follows. */

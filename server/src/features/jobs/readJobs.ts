@@ -3,10 +3,10 @@ import type { Page } from '@service-tracking/domain/common/fields';
 import { toIso } from '@service-tracking/domain/common/time';
 import type { Job, JobQuery } from '@service-tracking/domain/jobs/schemas';
 import { isJobOpen, OPEN_JOB_STATUSES } from '@service-tracking/domain/jobs/status';
-import { and, eq, getTableColumns, gte, inArray, lt, not, or, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, inArray, lt, not, sql, type SQL } from 'drizzle-orm';
 import { Failure, type Outcome } from '../../common/failure';
 import { onlyRow, type Db } from '../../persistence/database';
-import { pageByTime } from '../../persistence/paging';
+import { pageByTime, type Paging } from '../../persistence/paging';
 import { customers, jobs, shops, staff, tickets } from '../../persistence/schema';
 import type { Caller } from '../accounts/caller';
 import type { Services } from '../services';
@@ -61,12 +61,26 @@ export async function readJob(db: Db, caller: Caller, id: string): Outcome<Job> 
   return job ?? NO_SUCH_JOB;
 }
 
-async function todayOrOverdue({ db, clock }: Services, shopId: string): Promise<SQL | undefined> {
+/** Each half reads its own index. Joined by `or`, they would read through every past job. */
+async function todayOrOverdue(
+  { db, clock }: Services,
+  caller: Caller,
+  paging: Paging,
+): Promise<SQL> {
   const { timeZone } = onlyRow(
-    await db.select({ timeZone: shops.timeZone }).from(shops).where(eq(shops.id, shopId)),
+    await db.select({ timeZone: shops.timeZone }).from(shops).where(eq(shops.id, caller.shopId)),
   );
-  const today = dayAround(clock.now(), timeZone);
-  return and(lt(jobs.scheduledAt, today.until), or(gte(jobs.scheduledAt, today.from), isOpen));
+  const { from, until } = dayAround(clock.now(), timeZone);
+  const firstIds = (...conditions: SQL[]) =>
+    db
+      .select({ id: jobs.id })
+      .from(jobs)
+      .where(and(jobsVisibleTo(caller), paging.where, ...conditions))
+      .orderBy(...paging.orderBy)
+      .limit(paging.limit);
+  const overdue = firstIds(lt(jobs.scheduledAt, from), isOpen);
+  const today = firstIds(gte(jobs.scheduledAt, from), lt(jobs.scheduledAt, until));
+  return sql`${jobs.id} = any(array(${overdue} union all ${today}))`;
 }
 
 export async function listJobs(
@@ -75,12 +89,12 @@ export async function listJobs(
   query: JobQuery,
 ): Promise<Page<Job>> {
   const { view } = query;
-  const inView =
-    view === 'map'
-      ? await todayOrOverdue(services, caller.shopId)
-      : { all: undefined, open: isOpen, closed: not(isOpen) }[view];
   const direction = view === 'map' || view === 'open' ? 'earliest first' : 'latest first';
   const paging = pageByTime(jobs.scheduledAt, jobs.id, direction, query);
+  const inView =
+    view === 'map'
+      ? await todayOrOverdue(services, caller, paging)
+      : { all: undefined, open: isOpen, closed: not(isOpen) }[view];
   const where = and(jobsVisibleTo(caller), inView, paging.where);
   const found = await selectJobs(services.db, where, paging.orderBy, paging.limit);
   return paging.toPage(found, (job) => job.scheduledAt);

@@ -103,6 +103,19 @@ test("the map gets today's jobs in the shop's zone, and the overdue open ones", 
   expect(await titles(admin, 'closed')).toEqual(['first', 'yesterday']);
 });
 
+test("the map's pages run on from the overdue jobs into today's", async () => {
+  const jobs = [];
+  for (const day of [20, 21, 22, 28, 28, 28]) {
+    const scheduledAt = `2027-03-${day}T1${jobs.length}:00:00Z`;
+    jobs.push(await admin.createJob(technician, { scheduledAt }));
+  }
+  const pages = [await admin.ok('GET', '/jobs?view=map&limit=2')];
+  while (pages.at(-1).nextCursor) {
+    pages.push(await admin.ok('GET', `/jobs?view=map&limit=2&cursor=${pages.at(-1).nextCursor}`));
+  }
+  expect(pages.flatMap(({ items }) => items)).toEqual(jobs);
+});
+
 test('jobs at one time are paged without loss', async () => {
   const jobs = await Promise.all([1, 2, 3].map(() => admin.createJob(technician)));
   const first = await admin.ok('GET', '/jobs?view=open&limit=2');

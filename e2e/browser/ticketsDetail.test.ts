@@ -209,12 +209,8 @@ test('a queued work entry meets a delivered ticket; two job updates wait behind 
   const { id, trackingNo } = await createTicket(admin);
   const job = await admin.createJob(technician, { ticketId: id });
   const page = await openApp(server, { as: technician, path: `jobs/${job.id}` });
-  // The ticket and its screen are fetched ahead, so it first opens with no signal.
-  await page.waitForFunction(
-    () =>
-      localStorage.queryCache?.includes('Cracked screen') &&
-      performance.getEntriesByType('resource').some(({ name }) => name.includes('deferredScreens')),
-  );
+  // The ticket is fetched ahead, so it first opens with no signal.
+  await page.waitForFunction(() => localStorage.queryCache?.includes('Cracked screen'));
   await goOffline(page);
   await page.getByRole('button', { name: `Ticket ${trackingNo}` }).click();
   await button(page, 'Add work entry').click();

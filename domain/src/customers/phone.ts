@@ -1,4 +1,4 @@
-// The numbering plans are large: the app loads this file only with the screens that need it.
+// The numbering plans are large: nothing that the app shows before signing in may import this file.
 import {
   isSupportedCountry,
   parseIncompletePhoneNumber,

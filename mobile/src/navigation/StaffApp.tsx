@@ -1,0 +1,2 @@
+// A phone has all of its code already. The web build fetches this part on demand.
+export { SignedInStack as StaffApp } from './SignedInStack';

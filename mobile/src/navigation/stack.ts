@@ -1,0 +1,7 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { StackRoutes } from './routes';
+
+export const Stack = createNativeStackNavigator<StackRoutes>();
+
+// Every screen draws its own header.
+export const screenOptions = { headerShown: false };

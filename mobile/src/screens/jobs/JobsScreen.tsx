@@ -56,6 +56,7 @@ export function JobsScreen(): ReactElement {
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <JobListRow job={item} />}
         onEndReached={loadMore}
+        windowSize={7}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <View style={styles.header}>

@@ -6,6 +6,7 @@ const untranspiled = [
   '@expo',
   'standard-navigation',
   'country-to-currency',
+  'uuid',
 ];
 
 module.exports = {

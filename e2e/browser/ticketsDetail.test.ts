@@ -7,9 +7,9 @@ import {
   createTicket,
   dialogButton,
   dialogClosed,
-  field,
   goOffline,
 } from './support/counter';
+import { field } from './support/forms';
 
 const server = await serverForFile();
 

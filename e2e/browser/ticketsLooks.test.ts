@@ -9,12 +9,12 @@ import {
   dialogButton,
   dialogClosed,
   dragMouse,
-  field,
   fillDevice,
   fillNewCustomer,
   openPad,
   saveRegistration,
 } from './support/counter';
+import { field } from './support/forms';
 
 const server = await serverForFile();
 const SMALL_PHONE = {

@@ -8,13 +8,13 @@ import {
   dialogButton,
   dialogClosed,
   dragMouse,
-  field,
   fillDevice,
   fillNewCustomer,
   goOffline,
   openPad,
   saveRegistration,
 } from './support/counter';
+import { field } from './support/forms';
 
 const server = await serverForFile();
 
@@ -73,6 +73,33 @@ test('check 3: a known phone, pasted with brackets and direction marks, fills in
   await fillDevice(page);
   const second = await counter.ok('GET', `/tickets/${await saveRegistration(page)}`);
   expect(second.customerId).toBe(first.customerId);
+});
+
+test("a new customer's missing name is refused with the other errors, and takes the focus", async () => {
+  const { page } = await openForm();
+  await field(page, 'Customer phone').fill('0501 234 56 78');
+  await page.getByText('New customer').waitFor();
+  await button(page, 'Save').click();
+  await expect.poll(() => errorOf(page, 'Reported fault')).toBe('Required');
+  expect(await errorOf(page, 'Customer name')).toBe('Required');
+  await field(page, 'Customer name').and(page.locator(':focus')).waitFor();
+});
+
+test('"Edit customer" corrects a returning customer, and the form follows the new number', async () => {
+  const { counter, page } = await openForm();
+  const first = await createTicket(counter);
+  await field(page, 'Customer phone').fill('0501 234 56 78');
+  await button(page, 'Edit customer').click();
+  const inSheet = (name: string) => page.getByRole('dialog').getByRole('textbox', { name });
+  await inSheet('Customer name').fill('Işık Demir');
+  await inSheet('Customer phone').fill('0501 234 56 79');
+  await dialogButton(page, 'Save').click();
+  await dialogClosed(page);
+  await page.getByTestId('matched-customer').getByText('Işık Demir').waitFor();
+
+  await fillDevice(page);
+  const second = await counter.ok('GET', `/tickets/${await saveRegistration(page)}`);
+  expect(second.customer).toMatchObject({ id: first.customerId, phone: '+905012345679' });
 });
 
 test('check 4: a pattern of 3 dots is rejected with "Use at least 4 dots"', async () => {

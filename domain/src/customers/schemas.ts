@@ -24,6 +24,13 @@ export const customerDetailsSchema = z.object({
 });
 export type CustomerDetails = z.infer<typeof customerDetailsSchema>;
 
+/** As a form holds them. Once its lookup finds nobody with the number, the name is needed. */
+export const customerFormSchema = customerDetailsSchema
+  .extend({ isNew: z.boolean().optional() })
+  .refine(({ isNew, name }) => !isNew || Boolean(name), { path: ['name'], error: 'Required' })
+  .overwrite(({ phone, name, email }) => ({ phone, name, email }));
+export type CustomerFormValues = z.input<typeof customerFormSchema>;
+
 /** An empty or null `email` removes the stored one. */
 export const correctCustomerSchema = customerDetailsSchema
   .extend({ name: requiredText(MAX_NAME_LENGTH) })

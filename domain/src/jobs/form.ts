@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { customerDetailsSchema } from '../customers/schemas';
+import { customerDetailsSchema, customerFormSchema } from '../customers/schemas';
 import { isNullIsland } from '../geo/distance';
 import { parsePoint, pointText } from '../geo/pointText';
 import { createJobSchema, type UpdateJobRequest } from './schemas';
@@ -20,7 +20,7 @@ const typedPoint = z.string().transform((text, context) => {
 export const jobFormSchema = z
   .object({
     title,
-    customer: customerDetailsSchema.extend({
+    customer: customerFormSchema.safeExtend({
       phone: z
         .string()
         .trim()

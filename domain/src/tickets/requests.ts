@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { freeText, pageQuery, requiredText, uuid } from '../common/fields';
-import { customerDetailsSchema } from '../customers/schemas';
+import { customerDetailsSchema, customerFormSchema } from '../customers/schemas';
 import { optionalPrice } from '../money/price';
 import { findMove, ticketStatusSchema } from './status';
 import { unlockFields, unlockProblem, type TypedUnlockCode } from './unlock';
@@ -80,7 +80,7 @@ export function ticketFormSchemas(locale: string): {
 } {
   const price = optionalPrice(locale);
   return {
-    create: createTicketSchema.safeExtend({ estimate: price }),
+    create: createTicketSchema.safeExtend({ estimate: price, customer: customerFormSchema }),
     correct: correctTicketSchema.safeExtend({ estimate: price.optional() }),
     addWork: addWorkSchema.extend({ cost: price }),
   };

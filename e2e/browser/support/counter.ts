@@ -1,9 +1,9 @@
 import type { Page } from 'playwright-core';
+import { field } from './forms';
 
 export { advanceTicket, createTicket } from '../../../server/src/__tests__/support/testTickets';
 
 export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 export const dialogButton = (page: Page, name: string) =>
   page.getByRole('dialog').getByRole('button', { name, exact: true });
 export const dialogClosed = (page: Page) =>

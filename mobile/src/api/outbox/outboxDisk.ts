@@ -1,6 +1,6 @@
-import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import { storedKeys, storedValue, textStore, type StoredValue } from '../../store/storage';
+import { newId } from '../../utils/newId';
 import { changeSchema, type Change } from './changes';
 
 // Each item has a key of its own, so that no write can damage another, and two browser tabs cannot
@@ -37,7 +37,7 @@ export async function appendItem(staffId: string, change: Change): Promise<void>
   const prefix = prefixOf(staffId);
   const last = (await keysOf(staffId)).at(-1);
   const place = last ? parseInt(last.slice(prefix.length), 10) + 1 : 0;
-  const key = `${prefix}${String(place).padStart(PLACE_DIGITS, '0')}.${randomUUID()}`;
+  const key = `${prefix}${String(place).padStart(PLACE_DIGITS, '0')}.${newId()}`;
   await recordAt(key).write({ change, queuedAt: Date.now(), refusal: null });
 }
 

@@ -1,8 +1,8 @@
-import { setStringAsync } from 'expo-clipboard';
 import { i18n } from '../../i18n';
 import { showToast } from './Toast';
+import { writeClipboard } from './writeClipboard';
 
 export async function copyText(text: string, confirmation: string): Promise<void> {
-  if (await setStringAsync(text)) showToast(confirmation);
+  if (await writeClipboard(text)) showToast(confirmation);
   else showToast(i18n.t('copyFailed'), 'error');
 }

@@ -3,6 +3,7 @@ import {
   INVALID_PHONE,
   type Customer,
   type CustomerDetails,
+  type CustomerFormValues,
 } from '@service-tracking/domain/customers/schemas';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
@@ -16,7 +17,7 @@ import { CUSTOMER_INPUTS } from './customerInputs';
 import { MatchedCustomer } from './MatchedCustomer';
 
 interface WithCustomer {
-  customer: CustomerDetails;
+  customer: CustomerFormValues;
 }
 type CustomerForm = SchemaForm<WithCustomer, unknown>;
 
@@ -47,6 +48,14 @@ function useFilledIn(form: CustomerForm, match: Customer | null): void {
   useEffect(() => (match ? fillIn(match) : undefined), [match]);
 }
 
+/** Tells the form's schema that the number is nobody's, so that it asks for the name. */
+function useNameRequired({ setValue, clearErrors }: CustomerForm, required: boolean): void {
+  useEffect(() => {
+    setValue('customer.isNew', required);
+    if (!required) clearErrors('customer.name');
+  }, [required, setValue, clearErrors]);
+}
+
 /** The phone comes first: a known number fills in its customer, and a new one asks for the rest. */
 export function CustomerField<Input extends WithCustomer, Output>(
   props: Props<Input, Output>,
@@ -59,19 +68,19 @@ export function CustomerField<Input extends WithCustomer, Output>(
   const {
     field: { ref, value, onChange },
     fieldState,
-    formState,
   } = useController({ control, name: 'customer.phone' });
 
   const phone = parsePhone(value, country);
   const lookup = useCustomerWithPhone(phone);
   const match = lookup.data ?? null;
   useFilledIn(form, match);
+  useNameRequired(form, lookup.data === null);
   const reportMatch = useEffectEvent((customer: Customer | null) => props.onMatch?.(customer));
   useEffect(() => reportMatch(match), [match]);
 
   const isUnfinished = !typing && !phone && value.trim() !== '';
   const error = fieldState.error?.message ?? (isUnfinished ? INVALID_PHONE : undefined);
-  const { name: nameError, email: emailError } = formState.errors.customer ?? {};
+  const { name: nameError, email: emailError } = form.formState.errors.customer ?? {};
   const isNew = !match && (lookup.isFetched || !!nameError || !!emailError);
 
   function hint(): string {

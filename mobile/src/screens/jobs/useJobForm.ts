@@ -10,12 +10,12 @@ import {
 import type { Job } from '@service-tracking/domain/jobs/schemas';
 import { deviceName } from '@service-tracking/domain/tickets/describe';
 import type { TicketSummary } from '@service-tracking/domain/tickets/schemas';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useIdentity } from '../../hooks/useIdentity';
 import { useCreateJob, useUpdateJob } from '../../hooks/useJobs';
 import { useSchemaForm, type SchemaForm } from '../../hooks/useSchemaForm';
 import { serverNow } from '../../store/clock';
+import { newId } from '../../utils/newId';
 
 export interface JobFormProps {
   /** The job to edit. */
@@ -32,7 +32,12 @@ function firstValues({ job, ticket }: JobFormProps, country: string): JobFormVal
   const soon = (Math.ceil(serverNow() / HALF_HOUR) + 1) * HALF_HOUR;
   return {
     title: job?.title ?? (ticket ? deviceName(ticket) : ''),
-    customer: { phone: phone ? formatPhone(phone, country) : '', name: '', email: '' },
+    customer: {
+      phone: phone ? formatPhone(phone, country) : '',
+      name: '',
+      email: '',
+      isNew: false,
+    },
     address: job?.address ?? '',
     point: job ? pointText(job) : '',
     assigneeId: job && !job.needsReassigning ? job.assigneeId : '',
@@ -44,7 +49,7 @@ function firstValues({ job, ticket }: JobFormProps, country: string): JobFormVal
 export function useJobForm(props: JobFormProps): SchemaForm<JobFormValues, JobFormResult> {
   const { country } = useIdentity().shop;
   // One id for the form's whole life, so that saving again after a time-out makes no second job.
-  const [newId] = useState(() => randomUUID());
+  const [id] = useState(newId);
   const [first] = useState(() => firstValues(props, country));
   const create = useCreateJob();
   const update = useUpdateJob();
@@ -52,7 +57,7 @@ export function useJobForm(props: JobFormProps): SchemaForm<JobFormValues, JobFo
   return useSchemaForm(jobFormSchema, first, async (result) => {
     const saved = props.job
       ? await update.mutateAsync({ id: props.job.id, ...editsIn(result, first) })
-      : await create.mutateAsync({ id: newId, ...result });
+      : await create.mutateAsync({ id, ...result });
     props.onSaved(saved);
   });
 }

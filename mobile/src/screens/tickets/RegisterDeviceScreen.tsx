@@ -1,5 +1,4 @@
 import { ticketFormSchemas } from '@service-tracking/domain/tickets/requests';
-import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,9 +11,10 @@ import { useMoney } from '../../hooks/useMoney';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useRegisterDevice } from '../../hooks/useTicketChanges';
 import type { ScreenProps } from '../../navigation/routes';
+import { newId } from '../../utils/newId';
 
 const BLANK = {
-  customer: { phone: '', name: '', email: '' },
+  customer: { phone: '', name: '', email: '', isNew: false },
   category: '',
   brand: '',
   model: '',
@@ -33,7 +33,7 @@ export function RegisterDeviceScreen({ navigation }: ScreenProps<'RegisterDevice
   const register = useRegisterDevice();
   const [schema] = useState(() => ticketFormSchemas(locale).create);
   // One id for as long as the form is open, so that saving twice makes one ticket.
-  const [id] = useState(() => randomUUID());
+  const [id] = useState(newId);
   const form = useSchemaForm(schema, { ...BLANK, id }, async (request) => {
     const { customerInDoubt } = await register(request);
     if (customerInDoubt) showToast(t('register.checkCustomer'), 'error');

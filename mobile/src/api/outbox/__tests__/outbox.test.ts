@@ -33,7 +33,9 @@ function launch({ diesAt = Infinity, answer = accept, user = 'ada' } = {}) {
     };
 
   jest.resetModules();
-  jest.doMock('expo-crypto', () => ({ randomUUID: () => String(Math.random()) }));
+  jest.doMock('expo-crypto', () => ({
+    getRandomBytes: jest.requireActual('node:crypto').randomBytes,
+  }));
   jest.doMock('@react-native-async-storage/async-storage', () => ({
     getAllKeys: mortal(() => [...disk.keys()].reverse()),
     getItem: mortal((key) => disk.get(key) ?? null),

@@ -1,7 +1,6 @@
 import { mdiCheckboxBlankOutline, mdiCheckboxMarked } from '@mdi/js';
 import { ticketFormSchemas } from '@service-tracking/domain/tickets/requests';
 import type { Ticket } from '@service-tracking/domain/tickets/schemas';
-import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { useMoney } from '../../../hooks/useMoney';
 import { useQueueWork } from '../../../hooks/useOutbox';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { spacing, useTheme } from '../../../theme';
+import { newId } from '../../../utils/newId';
 import {
   Banner,
   Button,
@@ -32,8 +32,8 @@ const BLANK = { text: '', cost: '', visibleToCustomer: false };
 
 /** The entry goes through the offline queue. What was typed outlasts closing the sheet. */
 export function AddWorkSheet(props: Props): ReactElement {
-  const [id, setId] = useState(() => randomUUID());
-  return <EntryForm key={id} {...props} id={id} onSaved={() => setId(randomUUID())} />;
+  const [id, setId] = useState(newId);
+  return <EntryForm key={id} {...props} id={id} onSaved={() => setId(newId())} />;
 }
 
 function EntryForm(props: Props & { id: string; onSaved: () => void }): ReactElement {

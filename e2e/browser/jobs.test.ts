@@ -101,6 +101,44 @@ test('from creating a job on the picker to the technician finishing it offline',
   expect(Object.keys(movedAt)).toEqual(['assigned', 'en_route', 'done']);
 });
 
+test("a first job's picker opens at a technician, or else in the shop's country", async () => {
+  const { admin, counter, technician } = await server.createTeam();
+  await technician.sendPings((await technician.startShift()).id, [PLACE]);
+  async function openPicker(as: typeof admin) {
+    const page = await openApp(server, { as, path: 'job-form' });
+    await field(page, 'Title').fill('Boiler repair');
+    await button(page, 'Pick on the map').click();
+    await page.locator('canvas').waitFor();
+    return page;
+  }
+
+  await (await openPicker(admin)).getByTestId('pin-point').getByText('41.01, 28.98').waitFor();
+
+  // Counter staff may not see positions. The shop is Turkish.
+  const page = await openPicker(counter);
+  const pin = page.getByTestId('pin-point');
+  await expect
+    .poll(
+      async () => {
+        await button(page, 'Zoom in').click();
+        return pin.innerText();
+      },
+      { ...SOON, interval: 700 },
+    )
+    .toMatch(/^38\.9\d*, 35\.2/);
+});
+
+test("a job's new customer needs a name, until the phone is cleared", async () => {
+  const { counter } = await server.createTeam();
+  const page = await openApp(server, { as: counter, path: 'job-form' });
+  await field(page, 'Customer phone (optional)').fill(CUSTOMER.phone);
+  await page.getByText('New customer').waitFor();
+  await button(page, 'Save job').click();
+  await field(page, 'Customer name').and(page.locator('[aria-invalid=true]')).waitFor();
+  await field(page, 'Customer phone (optional)').fill('');
+  await field(page, 'Customer name').waitFor({ state: 'detached' });
+});
+
 test('a reassigned job is refused, shows under Not synced, and holds nothing up', async () => {
   const { admin, technician } = await server.createTeam();
   const taken = await admin.createJob(technician, { title: 'Taken away' });
@@ -193,6 +231,7 @@ test("a job from a ticket takes its customer, and is offered the customer's save
   await chooseTechnician(page);
   await button(page, 'Save job').click();
   await summary(page).getByText('The Old Mill').waitFor();
+  await page.getByText('0501 234 56 78').waitFor();
   const { jobs } = await admin.ok('GET', `/tickets/${ticket.id}`);
   expect(await admin.ok('GET', `/jobs/${jobs[0].id}`)).toMatchObject({
     ...PLACE,

@@ -11,7 +11,6 @@ import { Button, Icon, IconButton, Screen, Text, TextField } from '../common';
 import { MapCanvas, type MapHandle } from '../map';
 import { usePinnedPlace, type Place } from './usePinnedPlace';
 
-const TOWN_ZOOM = 14;
 const PIN_SIZE = 48;
 /** The icon's tip is at 22 of its 24 units. */
 const PIN_LIFT = PIN_SIZE * (22 / 24 - 0.5);
@@ -19,14 +18,13 @@ const PIN_LIFT = PIN_SIZE * (22 / 24 - 0.5);
 interface Props {
   start: Place;
   /** Where to look while `start` has no point. */
-  near?: Point;
+  near?: Camera;
   onConfirm: (address: string, point: Point) => void;
   onClose: () => void;
 }
 
 function firstCamera({ start, near }: Props): Camera | undefined {
-  if (start.point) return { centre: start.point, zoom: STREET_ZOOM };
-  return near && { centre: near, zoom: TOWN_ZOOM };
+  return start.point ? { centre: start.point, zoom: STREET_ZOOM } : near;
 }
 
 function Picker(props: Props): ReactElement {

@@ -1,6 +1,6 @@
 import { mdiChevronDown } from '@mdi/js';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { translateSentence } from '../../i18n';
 import { radius, spacing, themedStyles } from '../../theme';
 import { Icon, Text, Touchable, type IconPath } from '../common';
@@ -51,8 +51,14 @@ interface ChoiceProps {
 export function Choice({ label, value, placeholder, onPress }: ChoiceProps): ReactElement {
   const styles = useStyles();
   const text = value ?? placeholder;
+
+  function open(): void {
+    Keyboard.dismiss();
+    onPress();
+  }
+
   return (
-    <Touchable aria-label={`${label}: ${text}`} onPress={onPress} style={styles.choice}>
+    <Touchable aria-label={`${label}: ${text}`} onPress={open} style={styles.choice}>
       <Text tone={value ? undefined : 'muted'} numberOfLines={2} style={styles.value}>
         {text}
       </Text>

@@ -6,16 +6,19 @@ import {
   mdiTicketOutline,
 } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
+import { formatPhone } from '@service-tracking/domain/customers/phone';
 import { JOB_STATUSES, type Job } from '@service-tracking/domain/jobs/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
+import { useIdentity } from '../../hooks/useIdentity';
 import { openInApp } from '../../utils/openInApp';
 import { copyText, IconButton, ListRow, Section } from '../common';
 import { JOB_STATUS_LOOKS } from '../jobStatus/jobStatusLook';
 
 function CustomerRow({ name, phone }: { name: string; phone: string }): ReactElement {
   const { t } = useTranslation('customers');
+  const { country } = useIdentity().shop;
 
   async function call(): Promise<void> {
     if ((await openInApp([`tel:${phone}`])) === 'failed') await copyText(phone, t('numberCopied'));
@@ -27,7 +30,7 @@ function CustomerRow({ name, phone }: { name: string; phone: string }): ReactEle
       icon={mdiAccountOutline}
       accent="green"
       title={name}
-      subtitle={phone}
+      subtitle={formatPhone(phone, country)}
       trailing={
         <IconButton
           icon={mdiPhoneOutline}

@@ -1,4 +1,4 @@
-import { mdiCloseThick } from '@mdi/js';
+import { mdiCloseCircleOutline } from '@mdi/js';
 import type { Job, JobStatus } from '@service-tracking/domain/jobs/schemas';
 import { stepsAhead } from '@service-tracking/domain/jobs/status';
 import { useState, type ReactElement } from 'react';
@@ -48,8 +48,8 @@ export function JobMoves({ job }: { job: Job }): ReactElement {
       {mayCancel && (
         <Button
           compact
-          variant="danger"
-          icon={mdiCloseThick}
+          variant="secondary"
+          icon={mdiCloseCircleOutline}
           label={t('confirm.cancelled.yes')}
           onPress={() => choose('cancelled')}
         />

@@ -6,11 +6,12 @@ import type { JobFormResult, JobFormValues } from '@service-tracking/domain/jobs
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useAddressAt, useAddressCredit } from '../../hooks/useAddress';
-import { useLatestJob } from '../../hooks/useJobs';
 import type { SchemaForm } from '../../hooks/useSchemaForm';
 import { translateSentence } from '../../i18n';
 import { AddressPicker } from '../address/AddressPicker';
+import { useShopArea } from '../address/useShopArea';
 import { Button, ListRow, TextField } from '../common';
 
 interface Props {
@@ -38,8 +39,8 @@ export function PlaceFields({ control, customer }: Props): ReactElement {
   const [address, setAddress, addressInput] = useTextValue(control, 'address');
   const [coordinates, setCoordinates, coordinatesInput] = useTextValue(control, 'point');
   const [picking, setPicking] = useState(false);
-  const latestJob = useLatestJob();
   const saved = savedPlaceOf(customer);
+  const area = useShopArea(saved?.point);
 
   const point = parsePoint(coordinates);
   const found = useAddressAt(point).data;
@@ -48,6 +49,11 @@ export function PlaceFields({ control, customer }: Props): ReactElement {
   useEffect(() => {
     if (found?.address) fillIfBlank(found.address);
   }, [found]);
+
+  function pick(): void {
+    Keyboard.dismiss();
+    setPicking(true);
+  }
 
   function setPlace(newAddress: string, newPoint: Point): void {
     setAddress(newAddress);
@@ -87,13 +93,7 @@ export function PlaceFields({ control, customer }: Props): ReactElement {
         hint={credit}
         onChangeText={typeAddress}
       />
-      <Button
-        compact
-        variant="secondary"
-        icon={mdiMapOutline}
-        label={t('pick')}
-        onPress={() => setPicking(true)}
-      />
+      <Button compact variant="secondary" icon={mdiMapOutline} label={t('pick')} onPress={pick} />
       <TextField
         {...coordinatesInput}
         label={t('point')}
@@ -106,7 +106,7 @@ export function PlaceFields({ control, customer }: Props): ReactElement {
       {picking && (
         <AddressPicker
           start={{ address, point }}
-          near={saved?.point ?? latestJob}
+          near={area}
           onConfirm={setPlace}
           onClose={() => setPicking(false)}
         />

@@ -37,6 +37,30 @@ test('signing out warns of positions that are not synced', async () => {
   await page.getByText('Join a shop').waitFor();
 });
 
+test('signing out warns of queued work, which is sent after the next sign-in', async () => {
+  const { admin, technician } = await server.createTeam();
+  const { id } = await admin.createJob(technician);
+  const page = await openApp(server, { as: technician, path: `jobs/${id}` });
+  await page.route('**/jobs/*', (route) =>
+    route.request().method() === 'PATCH' ? route.abort() : route.fallback(),
+  );
+  await press(page, 'Mark En route');
+  await page.getByTestId('job-summary').getByText('Pending').waitFor();
+  await press(page, /^Back$/);
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await press(page, 'Sign out');
+  await page.getByText('Not synced: 1 change').waitFor();
+  await confirm(page, 'Sign out anyway');
+  await page.getByText('Join a shop').waitFor();
+
+  await page.unroute('**/jobs/*');
+  await fill(page, { 'E-mail': technician.session.email, Password: PASSWORD });
+  await press(page, /^Sign in$/);
+  await expect
+    .poll(() => admin.ok('GET', `/jobs/${id}`), { timeout: 30_000 })
+    .toHaveProperty('status', 'en_route');
+});
+
 test('a technician deletes their account, and the shop stays', async () => {
   const { admin, technician } = await server.createTeam();
   const page = await openApp(server, { as: technician, path: 'account' });

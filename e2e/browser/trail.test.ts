@@ -79,6 +79,18 @@ const linesOf = async (page: Page) =>
   (await rows(page).allInnerTexts()).map((row) => row.split(/\n+/).join(' | '));
 
 describe("the day's trail", () => {
+  test('opens from the technician on the Staff map, and Back returns to them', async () => {
+    const { admin, technician } = await teamAtNoon();
+    const page = await open({ as: admin, path: 'map', viewport: DESK });
+    await page.getByTestId(`row-${technician.id}`).click();
+    const trail = page.getByRole('button', { name: 'Day’s trail' });
+    await trail.click();
+    await poll(() => text(page, 'trail-distance')).toBe('Distance13.8 mi');
+    await page.getByRole('heading', { name: 'A technician' }).waitFor();
+    await page.getByRole('button', { name: 'Back', exact: true }).click();
+    await trail.waitFor();
+  });
+
   test.for(LOOKS)('shows totals, timeline and stops: $name', async ({ name, ...look }) => {
     const { admin, technician } = await teamAtNoon();
     const page = await openTrail(admin, technician, look);

@@ -34,7 +34,7 @@ async function watchForFaults(context: BrowserContext, origin: string): Promise<
   context.on('weberror', (fault) => faults.push(`Page error: ${fault.error().stack}`));
   // The server's policy stops most requests to other hosts before they are made.
   context.on('console', (message) => {
-    if (message.text().includes('Content Security Policy')) faults.push(message.text());
+    if (/Content Security Policy|useNativeDriver/.test(message.text())) faults.push(message.text());
   });
   await context.route(
     (url) => url.protocol.startsWith('http') && url.origin !== origin,

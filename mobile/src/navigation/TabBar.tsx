@@ -57,15 +57,17 @@ export function TabBar(props: Props): ReactElement | null {
         )}
       </View>
       {centreAction && (
-        <Touchable
-          aria-label={centreAction.label}
-          onPress={centreAction.onPress}
-          disabled={centreAction.disabled}
-          style={styles.centre}
-        >
-          <GradientFill radius={radius.row} />
-          <Icon icon={mdiPlus} size={28} color={colors.onGradient} />
-        </Touchable>
+        <View style={styles.centreGround}>
+          <Touchable
+            aria-label={centreAction.label}
+            onPress={centreAction.onPress}
+            disabled={centreAction.disabled}
+            style={styles.centre}
+          >
+            <GradientFill radius={radius.row} />
+            <Icon icon={mdiPlus} size={28} color={colors.onGradient} />
+          </Touchable>
+        </View>
       )}
     </View>
   );
@@ -84,9 +86,14 @@ const useStyles = themedStyles(({ colors, accents }) => ({
   icon: { paddingHorizontal: 16, paddingVertical: 4, borderRadius: radius.pill },
   focusedIcon: { backgroundColor: accents.blue.tint },
   centreGap: { width: CENTRE_SIZE + 12 },
-  centre: {
+  // Opaque, so that the list does not show through the button while it is dimmed.
+  centreGround: {
     position: 'absolute',
     top: -CENTRE_RISE,
+    borderRadius: radius.row,
+    backgroundColor: colors.sheet,
+  },
+  centre: {
     width: CENTRE_SIZE,
     height: CENTRE_SIZE,
     alignItems: 'center',

@@ -40,7 +40,7 @@ export function Segments<Key extends string>(props: Props<Key>): ReactElement {
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, accents, dark }) => ({
   track: {
     flexDirection: 'row',
     marginHorizontal: spacing.md,
@@ -58,7 +58,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radius.field - 3,
   },
   selected: {
-    backgroundColor: colors.raised,
+    backgroundColor: dark ? accents.blue.tint : colors.raised,
     boxShadow: `0 0 0 1px ${colors.panelBorder}, 0 1px 3px ${colors.shadow}`,
   },
 }));

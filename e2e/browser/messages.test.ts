@@ -26,7 +26,7 @@ test('acceptance check 8: after 3 retries the SMS shows "failed", and Resend wor
 
   settings.SMS_STAND_IN = 'accept';
   await sms.getByRole('button', { name: 'Resend' }).click();
-  await sms.nth(1).getByText('Only the stand-in took it').waitFor();
+  await sms.nth(1).getByText('The server has no SMS gateway yet').waitFor();
   await messagesBecome(counter, ticket, [
     { state: 'failed' },
     {},

@@ -1,9 +1,9 @@
 import { DAY, HOUR, MINUTE } from './time';
 
-const dayFormats = new Map<string, Intl.DateTimeFormat>();
+const dayFormats = new Map<string | undefined, Intl.DateTimeFormat>();
 
-/** The date on a wall calendar in that zone, as `2027-03-28`. */
-export function calendarDay(time: number, timeZone: string): string {
+/** The date on a wall calendar in that zone, or else the device's, as `2027-03-28`. */
+export function calendarDay(time: number, timeZone: string | undefined): string {
   let format = dayFormats.get(timeZone);
   if (!format) {
     const digits = { year: 'numeric', month: '2-digit', day: '2-digit' } as const;
@@ -15,7 +15,7 @@ export function calendarDay(time: number, timeZone: string): string {
 }
 
 /** Counts calendar days, since a day on which the clocks change is not 24 hours long. */
-export function dayNumber(time: number, timeZone: string): number {
+export function dayNumber(time: number, timeZone: string | undefined): number {
   return Date.parse(calendarDay(time, timeZone)) / DAY;
 }
 

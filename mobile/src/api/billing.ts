@@ -4,7 +4,7 @@ import { apiClient } from './client';
 import { fetchShop } from './shop.api';
 
 /** How a plan is bought. Each call gives the plan that the server holds afterwards. */
-export interface Billing {
+interface Billing {
   status(): Promise<Plan>;
   purchase(): Promise<Plan>;
   restore(): Promise<Plan>;

@@ -8,7 +8,7 @@ import { fetch } from 'expo/fetch';
 import { getAccessToken, renewAccessToken } from './accessToken';
 import { serverUrl } from './serverUrl';
 
-export type StreamHandlers = {
+type StreamHandlers = {
   [Name in keyof StreamEvents]?: (data: StreamEvents[Name]) => void;
 } & {
   /** A connection has begun to deliver. Events before it were missed. */

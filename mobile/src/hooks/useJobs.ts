@@ -20,7 +20,7 @@ import type { ApiError } from '../api/apiError';
 import { createJob, getJob, getJobPage, getJobs, updateJob } from '../api/jobs.api';
 import { ticketKeys } from './useTickets';
 
-export const jobKeys = {
+const jobKeys = {
   all: ['jobs'],
   lists: ['jobs', 'list'],
   finished: ['jobs', 'finished'],

@@ -39,7 +39,7 @@ export function useCorrectTicket(id: string): (change: CorrectTicketRequest) => 
   return (change) => save(() => correctTicket(id, change));
 }
 
-export interface Registration {
+interface Registration {
   ticket: Ticket;
   /** The customer was edited after an attempt that may have been saved with the earlier details. */
   customerInDoubt: boolean;

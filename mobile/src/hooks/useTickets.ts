@@ -18,7 +18,7 @@ export const ticketKeys = {
   one: (id: string) => ['tickets', 'one', id],
 } as const;
 
-export type TicketPages = InfiniteData<Page<TicketSummary>>;
+type TicketPages = InfiniteData<Page<TicketSummary>>;
 
 /** Brings in what colleagues have done meanwhile. */
 const REFRESH_MS = MINUTE;

@@ -3,10 +3,10 @@ import type { ShiftRecord } from './queue/ledger';
 import { countWaiting } from './queue/pingQueue';
 
 /** Spares the radio on a motorway, where a ping is kept every 3 seconds. */
-export const UPLOAD_SPACING_MS = 10 * SECOND;
+const UPLOAD_SPACING_MS = 10 * SECOND;
 
 /** A phone without fixes still reports its health, and so hears if its shift was ended. */
-export const REPORT_INTERVAL_MS = 3 * MINUTE;
+const REPORT_INTERVAL_MS = 3 * MINUTE;
 
 const FIRST_BACK_OFF_MS = 5 * SECOND;
 const MAX_BACK_OFF_MS = 2 * MINUTE;

@@ -1,7 +1,7 @@
 import { StyleSheet, useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
 import { darkTheme, lightTheme, type Theme } from './palettes';
 
-export type { Accent, AccentName, Theme } from './palettes';
+export type { AccentName, Theme } from './palettes';
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 

@@ -1,10 +1,11 @@
+import { dayNumber } from '@service-tracking/domain/common/calendar';
 import { DAY, HOUR, MINUTE, SECOND } from '@service-tracking/domain/common/time';
 import { i18n } from '../i18n';
 
 /** Milliseconds since 1970, or ISO 8601 as the API spells it. */
 type Instant = number | string;
 
-export interface FormatSettings {
+interface FormatSettings {
   locale: string;
   timeZone: string | undefined;
   miles: boolean;
@@ -54,25 +55,20 @@ export function createFormatter({ locale, timeZone, miles }: FormatSettings): Fo
     day: 'numeric',
     month: 'short',
   });
-  const calendar = new Intl.DateTimeFormat('en-US', { timeZone });
   const tenths = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
 
   const time = (at: Instant): string => times.format(new Date(at));
   const date = (at: Instant): string => dates.format(new Date(at));
 
-  // Counts calendar days, since a day on which the clocks change is not 24 hours long.
-  function dayNumber(at: Instant): number {
-    const [month = 1, dayOfMonth, year = 0] = calendar.format(new Date(at)).split('/').map(Number);
-    return Date.UTC(year, month - 1, dayOfMonth) / DAY;
-  }
+  const dayOf = (at: Instant): number => dayNumber(new Date(at).getTime(), timeZone);
 
   function day(at: Instant, now: number): string {
-    const name = (['yesterday', 'today', 'tomorrow'] as const)[dayNumber(at) - dayNumber(now) + 1];
+    const name = (['yesterday', 'today', 'tomorrow'] as const)[dayOf(at) - dayOf(now) + 1];
     return name ? i18n.t(`time.${name}`) : date(at);
   }
 
   function dayAndTime(at: Instant, now: number): string {
-    if (dayNumber(at) === dayNumber(now)) return time(at);
+    if (dayOf(at) === dayOf(now)) return time(at);
     return i18n.t('time.dayAndTime', { day: day(at, now), time: time(at) });
   }
 

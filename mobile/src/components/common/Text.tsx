@@ -3,7 +3,7 @@ import type { TextProps as NativeTextProps } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 import { typography, useTheme, type AccentName } from '../../theme';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
   tone?: 'muted' | AccentName;
   centered?: boolean;

@@ -5,7 +5,7 @@ import { translateSentence } from '../../i18n';
 import { radius, spacing, themedStyles } from '../../theme';
 import { Icon, Text, Touchable, type IconPath } from '../common';
 
-export interface FieldFrameProps {
+interface FieldFrameProps {
   label: string;
   icon: IconPath;
   hint?: string;

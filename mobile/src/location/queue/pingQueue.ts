@@ -15,7 +15,7 @@ function storedChunk(shiftId: string, chunk: number): StoredValue<z.infer<typeof
   return storedValue(chunkPrefix(shiftId) + chunk, chunkSchema);
 }
 
-export interface Batch {
+interface Batch {
   /** Newest first. */
   pings: QueuedPing[];
   chunks: { chunk: number; pings: QueuedPing[] }[];

@@ -16,7 +16,7 @@ export const fixClockSchema = z.object({
   /** A lag that has been seen, but not for long enough to be believed. */
   suspected: z.object({ stamp: z.number(), lagMs: z.number() }).nullable(),
 });
-export type FixClock = z.infer<typeof fixClockSchema>;
+type FixClock = z.infer<typeof fixClockSchema>;
 
 export const AGREEING_FIX_CLOCK: FixClock = { skewMs: 0, suspected: null };
 

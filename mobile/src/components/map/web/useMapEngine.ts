@@ -3,7 +3,7 @@ import type { BaseLook } from './baseStyle';
 import type { MapStart } from './engine';
 import type { LiveMap } from './liveMap';
 
-export type MapFault = 'noWebGl' | 'notLoaded';
+type MapFault = 'noWebGl' | 'notLoaded';
 
 /** Loads MapLibre and puts a map in the container. The base map follows once it is known. */
 export function useMapEngine(

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { Text } from '../common';
+import { LOGO } from './logo';
 
 export function Wordmark(): ReactElement {
   const { t } = useTranslation('auth');
   return (
     <View style={styles.wordmark}>
-      <Image aria-hidden source={require('../../../assets/logo.png')} style={styles.logo} />
+      <Image aria-hidden source={LOGO} style={styles.logo} />
       <Text role="heading" variant="display" centered>
         {t('wordmark.first')}{' '}
         <Text variant="display" tone="blue">
@@ -24,5 +25,5 @@ export function Wordmark(): ReactElement {
 
 const styles = StyleSheet.create({
   wordmark: { alignItems: 'center', gap: 2, paddingTop: spacing.xl, paddingBottom: spacing.md },
-  logo: { width: 80, height: 80, marginBottom: spacing.md },
+  logo: { width: 80, height: 80, borderRadius: 24, marginBottom: spacing.md },
 });

@@ -1,0 +1,3 @@
+import type { ImageRequireSource } from 'react-native';
+
+export const LOGO: ImageRequireSource = require('../../../assets/logo.png');

@@ -1,11 +1,9 @@
 import { mdiEyeOffOutline, mdiEyeOutline } from '@mdi/js';
 import { useId, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import { InputBox, type InputBoxProps } from './InputBox';
-import { Text } from './Text';
+import { LabelledField } from './LabelledField';
 
 export interface TextFieldProps extends Omit<InputBoxProps, 'invalid' | 'compact'> {
   label: string;
@@ -19,7 +17,6 @@ export function TextField(props: TextFieldProps): ReactElement {
   const { t } = useTranslation();
   const [revealed, setRevealed] = useState(false);
   const noteId = useId();
-  const note = error ?? hint;
   const revealButton = (
     <IconButton
       variant="bare"
@@ -30,34 +27,15 @@ export function TextField(props: TextFieldProps): ReactElement {
     />
   );
   return (
-    <View style={styles.field}>
-      <Text aria-hidden variant="label" tone="muted" style={styles.aligned}>
-        {label}
-      </Text>
+    <LabelledField label={label} hint={hint} error={error} noteId={noteId}>
       <InputBox
         {...input}
         aria-label={label}
-        aria-describedby={note ? noteId : undefined}
+        aria-describedby={(error ?? hint) ? noteId : undefined}
         invalid={!!error}
         secureTextEntry={secureTextEntry && !revealed}
         trailing={secureTextEntry ? revealButton : trailing}
       />
-      {!!note && (
-        <Text
-          id={noteId}
-          role={error ? 'alert' : undefined}
-          variant="caption"
-          tone={error ? 'red' : 'muted'}
-          style={styles.aligned}
-        >
-          {note}
-        </Text>
-      )}
-    </View>
+    </LabelledField>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { gap: 6 },
-  aligned: { paddingHorizontal: spacing.xs },
-});

@@ -11,6 +11,7 @@ export { GradientFill } from './GradientFill';
 export { Icon, type IconPath } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
+export { LabelledField } from './LabelledField';
 export { ListRow } from './ListRow';
 export { Panel } from './Panel';
 export { Pill } from './Pill';

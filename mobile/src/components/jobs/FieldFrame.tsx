@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { translateSentence } from '../../i18n';
 import { radius, spacing, themedStyles } from '../../theme';
-import { Icon, Text, Touchable, type IconPath } from '../common';
+import { Icon, LabelledField, Text, Touchable, type IconPath } from '../common';
 
 interface FieldFrameProps {
   label: string;
@@ -16,27 +16,13 @@ interface FieldFrameProps {
 /** The label, box and note of a `TextField`, around a control that is not typed into. */
 export function FieldFrame({ label, icon, hint, error, children }: FieldFrameProps): ReactElement {
   const styles = useStyles();
-  const note = error ? translateSentence(error) : hint;
   return (
-    <View style={styles.field}>
-      <Text aria-hidden variant="label" tone="muted" style={styles.aligned}>
-        {label}
-      </Text>
+    <LabelledField label={label} hint={hint} error={error ? translateSentence(error) : undefined}>
       <View style={[styles.box, !!error && styles.invalid]}>
         <Icon icon={icon} />
         {children}
       </View>
-      {!!note && (
-        <Text
-          role={error ? 'alert' : undefined}
-          variant="caption"
-          tone={error ? 'red' : 'muted'}
-          style={styles.aligned}
-        >
-          {note}
-        </Text>
-      )}
-    </View>
+    </LabelledField>
   );
 }
 
@@ -68,8 +54,6 @@ export function Choice({ label, value, placeholder, onPress }: ChoiceProps): Rea
 }
 
 const useStyles = themedStyles(({ colors, accents }) => ({
-  field: { gap: 6 },
-  aligned: { paddingHorizontal: spacing.xs },
   box: {
     flexDirection: 'row',
     alignItems: 'center',

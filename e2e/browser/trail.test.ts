@@ -96,15 +96,15 @@ describe("the day's trail", () => {
     const page = await openTrail(admin, technician, look);
 
     await poll(() => linesOf(page)).toEqual([
-      '1 | Stop 1 | 08:00 – 08:20 | 20 min',
+      '1 | Stop 1 | Sultanahmet | 08:00 – 08:20 | 20 min',
       'Drove 3.7 mi | 10 min',
-      '2 | Boiler repair | 08:30 – 09:30 | 1 h',
+      '2 | Boiler repair | Yıldız | 08:30 – 09:30 | 1 h',
       'Drove 3.7 mi | 10 min',
-      '3 | Stop 3 | 09:40 – 10:00 | 20 min',
+      '3 | Stop 3 | Altunizade | 09:40 – 10:00 | 20 min',
       'No signal for at least 2.6 mi | 20 min',
-      '4 | Stop 4 | 10:20 – 10:50 | 30 min',
+      '4 | Stop 4 | Salacak | 10:20 – 10:50 | 30 min',
       'Drove 3.7 mi | 10 min',
-      '5 | Stop 5 | 11:00 – 11:30 | 30 min',
+      '5 | Stop 5 | Sultanahmet | 11:00 – 11:30 | 30 min',
     ]);
     expect(await text(page, 'trail-distance')).toBe('Distance13.8 mi');
     expect(await text(page, 'trail-driving')).toBe('Driving30 min');
@@ -183,7 +183,7 @@ describe("the day's trail", () => {
     const page = await openTrail(admin, technician, { timezoneId: 'Asia/Tokyo' });
 
     await page.getByRole('button', { name: /Sat,? 24 Oct/ }).waitFor();
-    await poll(() => linesOf(page)).toEqual(['1 | Stop 1 | 22:00 – 06:00 | 9 h']);
+    await poll(() => linesOf(page)).toEqual(['1 | Stop 1 | Sultanahmet | 22:00 – 06:00 | 9 h']);
     for (const minute of ['210', '270']) {
       await page.getByRole('slider').fill(minute);
       expect(await text(page, 'trail-reading')).toBe('01:30At stop 1');

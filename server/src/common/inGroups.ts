@@ -17,7 +17,6 @@ export function inGroups<Input, Output>(
   let isRunning = false;
 
   async function drain(): Promise<void> {
-    isRunning = true;
     while (queue.length > 0) {
       const group = queue.splice(0, maxGroupSize);
       try {
@@ -33,6 +32,9 @@ export function inGroups<Input, Output>(
   return (input) =>
     new Promise((resolve, reject) => {
       queue.push({ input, resolve, reject });
-      if (!isRunning) void drain();
+      if (isRunning) return;
+      isRunning = true;
+      // Requests that have arrived already join the group, and do not each start one.
+      setImmediate(() => void drain());
     });
 }

@@ -1,14 +1,17 @@
 import { expect, test } from 'vitest';
 import { inGroups } from '../inGroups';
 
-test('the first caller goes alone, and those who queued meanwhile go together', async () => {
+test('callers who wait at the same time go together, up to the size of a group', async () => {
   const groups: number[][] = [];
   const double = inGroups(3, async (inputs: number[]) => {
     groups.push(inputs);
     return inputs.map((input) => input * 2);
   });
   expect(await Promise.all([1, 2, 3, 4, 5].map(double))).toEqual([2, 4, 6, 8, 10]);
-  expect(groups).toEqual([[1], [2, 3, 4], [5]]);
+  expect(groups).toEqual([
+    [1, 2, 3],
+    [4, 5],
+  ]);
 });
 
 test('a group that fails does not hold up the next', async () => {
@@ -16,8 +19,9 @@ test('a group that fails does not hold up the next', async () => {
     if (inputs.includes('bad')) throw new Error('No room');
     return inputs;
   });
-  const outcomes = await Promise.allSettled(['a', 'bad', 'b', 'c'].map(run));
+  const outcomes = await Promise.allSettled(['a', 'b', 'bad', 'c', 'd'].map(run));
   expect(outcomes.map(({ status }) => status)).toEqual([
+    'fulfilled',
     'fulfilled',
     'rejected',
     'rejected',

@@ -18,23 +18,26 @@ const saveRows = preparedQuery<{ staffIds: string[] }>(
    ), moved as (
      update shifts set
        ping_count = sent.ping_count, marker = sent.marker, health = coalesce(sent.health, shifts.health)
-     from unnest($5::uuid[], $6::int[], $7::json[], $8::json[]) with ordinality
-       as sent (id, ping_count, marker, health, place)
+     from json_to_recordset($5) as sent (id uuid, place int, ping_count int, marker json, health json)
      where shifts.id = sent.id and shifts.staff_id in (select staff_id from unchanged)
      returning shifts.id, place
    ), stored as (
      insert into pings (shift_id, id, at, lat, lng, accuracy_m)
      select moved.id, sent.id, to_timestamp(at / 1000), lat, lng, accuracy_m
-     from unnest($9::int[], $10::uuid[], $11::float8[], $12::float8[], $13::float8[], $14::float8[])
+     from unnest($6::int[], $7::uuid[], $8::float8[], $9::float8[], $10::float8[], $11::float8[])
        as sent (place, id, at, lat, lng, accuracy_m)
      join moved using (place)
    )
    select array(select staff_id from unchanged) as "staffIds",
-     (select count(pg_notify('${CHANGES_CHANNEL}', payload)) from unnest($15::text[]) as payload)`,
+     (select count(pg_notify('${CHANGES_CHANNEL}', payload)) from unnest($12::text[]) as payload)`,
 );
 
 function hasNews(shift: ShiftDraft | null): shift is ShiftDraft {
   return shift !== null && (shift.newPings.length > 0 || shift.newHealth !== null);
+}
+
+function toRecord({ id, pingCount, marker, newHealth }: ShiftDraft, place: number): object {
+  return { id, place, ping_count: pingCount, marker, health: newHealth };
 }
 
 /**
@@ -50,10 +53,8 @@ export async function saveCases(db: Db, cases: UploadCase[], minute: number): Pr
     db,
     minute,
     ...columns(senders, 'staffId', 'revision', 'uploads'),
-    ...columns(shifts, 'id', 'pingCount'),
-    shifts.map(({ marker }) => marker),
-    shifts.map(({ newHealth }) => newHealth),
-    arrayLiteral(shifts.flatMap(({ newPings }, index) => newPings.map(() => index + 1))),
+    JSON.stringify(shifts.map(toRecord)),
+    arrayLiteral(shifts.flatMap(({ newPings }, index) => newPings.map(() => index))),
     ...columns(pings, 'id', 'at', 'lat', 'lng', 'accuracyM'),
     encodeChanges(
       shifts.map(({ shopId, staffId }) => ({ kind: 'technician', shopId, id: staffId })),

@@ -39,11 +39,15 @@ describe('the demo, started where real data is configured', () => {
     for (const folder of [realData, temporary]) await rm(folder, { recursive: true });
   });
 
-  it('has technicians moving, stopped, silent on a flat battery and off shift', () => {
-    const now = Date.parse(first.serverTime);
-    const states = first.technicians.map((row) => presenceOf(row, now)).sort();
-    expect(states.join(' ')).toBe('grey moving moving moving moving off_shift stopped');
-    expect(silenceOf(named('Frank'), now)).toEqual({ reason: 'battery', percent: 3 });
+  it('has technicians moving, stopped, silent on a flat battery and off shift', async () => {
+    // A van that has just left reads as stopped until its first ping from the road.
+    await eventually(async () => {
+      const { serverTime, technicians } = await admin.positions();
+      const states = technicians.map((row) => presenceOf(row, Date.parse(serverTime))).sort();
+      expect(states.join(' ')).toBe('grey moving moving moving moving off_shift stopped');
+    });
+    const silence = silenceOf(named('Frank'), Date.parse(first.serverTime));
+    expect(silence).toEqual({ reason: 'battery', percent: 3 });
   });
 
   it('signs in each role, and the technician is one whom no driver plays', async () => {

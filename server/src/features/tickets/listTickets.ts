@@ -38,6 +38,13 @@ function allMatches(scope: SQL | undefined, terms: SearchTerms, shopId: string):
       select id from ${customers} where ${customers.shopId} = ${shopId} and ${terms.ofCustomer}))`;
 }
 
+async function hasMoreThan(db: Db, scope: SQL | undefined, count: number): Promise<boolean> {
+  const { rows } = await db.execute(
+    sql`select from ${tickets} where ${scope} ${NEWEST_FIRST} offset ${count} limit 1`,
+  );
+  return rows.length > 0;
+}
+
 export async function listTickets(
   db: Db,
   caller: Caller,
@@ -66,8 +73,11 @@ export async function listTickets(
   if (!terms) return pageWhere(scope);
 
   let page = await pageOfMatches(recentMatches(scope, terms, RECENT_TICKETS));
+  // A status, or a technician's share, is often so small that all of it has now been read.
+  if (page.nextCursor || !(await hasMoreThan(db, scope, RECENT_TICKETS))) return page;
+
   const expectedInMore = (page.items.length * MORE_TICKETS) / RECENT_TICKETS;
-  if (!page.nextCursor && expectedInMore > query.limit)
+  if (expectedInMore > query.limit)
     page = await pageOfMatches(recentMatches(scope, terms, MORE_TICKETS));
   return page.nextCursor ? page : pageOfMatches(allMatches(scope, terms, caller.shopId));
 }

@@ -1,7 +1,7 @@
 import { toIso } from '@service-tracking/domain/common/time';
 import type { MarkerState } from '@service-tracking/domain/positions/marker';
 import type { Positions, Technician } from '@service-tracking/domain/positions/schemas';
-import { MAX_SHIFT_MS, RETENTION_MS } from '@service-tracking/domain/shifts/limits';
+import { RETENTION_MS } from '@service-tracking/domain/shifts/limits';
 import { inGroups } from '../../common/inGroups';
 import { preparedQuery } from '../../persistence/database';
 import { perServer, type Services } from '../services';
@@ -53,13 +53,15 @@ function toPlace(
 
 function toTechnician(row: TechnicianRow, now: number): Technician {
   const { staffId, displayName, revision, shiftId, startedAt } = row;
-  const isOnShift = shiftId !== null && now < startedAt + MAX_SHIFT_MS;
+  const shift =
+    shiftId === null
+      ? null
+      : toShift({ id: shiftId, staffId, startedAt, endedAt: null, endReason: null }, now);
+  const isOnShift = shift?.endedAt === null;
   return {
     staffId,
     displayName,
-    shift: isOnShift
-      ? toShift({ id: shiftId, staffId, startedAt, endedAt: null, endReason: null }, now)
-      : null,
+    shift: isOnShift ? shift : null,
     ...toPlace(row.marker, now),
     health: isOnShift ? row.health : null,
     revision,
